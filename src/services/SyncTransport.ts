@@ -1,0 +1,42 @@
+import type { Envelope } from '../../contract/envelope';
+import type { ServerError } from '../../contract/ServerError';
+import type { Unsubscribe } from './Unsubscribe';
+
+/** Receives server snapshots only, never cached ones. `onError` ends the subscription. */
+export interface SnapshotObserver<Snapshot> {
+  onSnapshot: (snapshot: Snapshot) => void;
+  onError: (error: ServerError) => void;
+}
+
+export interface PairDocument {
+  memberIds: string[];
+  /** Epoch milliseconds by uid. */
+  premiumExpiresAt: Record<string, number>;
+}
+
+export interface RecordDocument {
+  ownerUid: string;
+  /** The server time of the write, in epoch milliseconds. */
+  syncedAt: number;
+  envelope: Envelope;
+}
+
+export interface SyncTransport {
+  /** The snapshot is `null` when the pair does not exist. */
+  subscribeToPair: (pairId: string, observer: SnapshotObserver<PairDocument | null>) => Unsubscribe;
+  /**
+   * The first snapshot holds every document with `syncedAt >= sinceMs` and may be empty. Later
+   * snapshots hold added and modified documents. Removals are not reported.
+   */
+  subscribeToRecords: (
+    pairId: string,
+    sinceMs: number,
+    observer: SnapshotObserver<RecordDocument[]>,
+  ) => Unsubscribe;
+  /** Writes this uid's document. Resolves on acknowledgement; does not settle while offline. */
+  writeRecord: (envelope: Envelope) => Promise<void>;
+  /** Deletes this uid's document. Settles like `writeRecord`. */
+  deleteRecord: (pairId: string, recordId: string) => Promise<void>;
+  /** Reconnects now instead of waiting for the transport's own back-off. */
+  restartConnection: () => Promise<void>;
+}

@@ -1,0 +1,9 @@
+export function createFakeClipboard() {
+  let content = '';
+  return {
+    readText: async () => content,
+    async writeText(text: string) {
+      content = text;
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { Services } from '../services/Services';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import { memoizeAsync } from '../store/memoizeAsync';
+import { combineUnsubscribes } from '../store/subscriptions';
+import { startProfileTimeZoneUpdates } from './profileTimeZone';
+import { createRuntimeCore, type RuntimeCore } from './runtimeCore';
+
+export interface AppRuntime extends RuntimeCore {
+  /** Opens the store, loads every row and starts the subscribers, once. */
+  startRuntime: () => Promise<void>;
+  stopRuntime: () => void;
+  /** Unpairs, then removes everything that the user has stored on this device. */
+  deleteAllData: () => Promise<void>;
+}
+
+/** An entry point creates one runtime, which the screens and the background handlers share. */
+export function createAppRuntime(services: Services): AppRuntime {
+  const core = createRuntimeCore(services);
+  const { store, time } = core;
+  const unsubscribes: Unsubscribe[] = [];
+
+  const startRuntime = memoizeAsync(async () => {
+    await store.openStore();
+    await store.records.loadAllRows();
+    unsubscribes.push(time.startTicking(), startProfileTimeZoneUpdates(core));
+  });
+
+  async function deleteAllData(): Promise<void> {
+    await store.records.removeAllRows();
+    await store.settings.resetValue();
+  }
+
+  return { ...core, startRuntime, stopRuntime: combineUnsubscribes(unsubscribes), deleteAllData };
+}

@@ -7,6 +7,7 @@ import media from './media.json';
 import onboarding from './onboarding.json';
 import pairing from './pairing.json';
 import partner from './partner.json';
+import permissions from './permissions.json';
 import plans from './plans.json';
 import premium from './premium.json';
 import reminders from './reminders.json';
@@ -21,6 +22,7 @@ import widgets from './widgets.json';
 export default {
   common,
   targets,
+  permissions,
   onboarding,
   home,
   story,

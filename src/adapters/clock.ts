@@ -1,0 +1,21 @@
+import { getCalendars } from 'expo-localization';
+import { IANAZone, SystemZone } from 'luxon';
+import { AppState } from 'react-native';
+import type { Clock } from '../services/Clock';
+
+export const clock: Clock = {
+  getNowMs: () => Date.now(),
+
+  getTimeZone() {
+    // Hermes caches its own zone at launch, so the operating system's name takes precedence.
+    const { timeZone } = getCalendars()[0];
+    return timeZone && IANAZone.create(timeZone).isValid ? timeZone : SystemZone.instance.name;
+  },
+
+  subscribeToChanges(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,59 @@
+import type { Theme } from '../themeTypes';
+import { drawHeart } from './heart';
+import { PARTICLE_STYLES, type ParticleStyle } from './particleStyles';
+import { listSteps } from './paths';
+import { createSeededRandom } from './random';
+import { RING_RADIUS } from './ring';
+import { RING_CENTER, SCENE_WIDTH } from './sceneLayout';
+import type { Sprite } from './sprites';
+
+const TOP_Y = 116;
+const BOTTOM_Y = 352;
+/** The minimum distance from a sprite's centre to the ring and to the scene's edge. */
+const MARGIN = 17;
+
+const HEART_STYLE: ParticleStyle = {
+  count: 10,
+  sizeRange: [12, 27],
+  motion: { durationMs: 8000, travelY: -170, swayX: 7, swayDegrees: 14, endScale: 0.5 },
+  drawParticle: (color) => [drawHeart(0, 0, 20, color)],
+};
+
+const CELEBRATION_STYLE: ParticleStyle = {
+  ...PARTICLE_STYLES.confetti,
+  count: 26,
+  motion: { durationMs: 5200, travelY: 280, swayX: 16, spinDegrees: 720 },
+};
+
+/** Distributes sprites from top to bottom, alternately left and right of the ring. */
+function scatterSprites(
+  { count, sizeRange, motion, drawParticle }: ParticleStyle,
+  theme: Theme,
+): Sprite[] {
+  const getRandom = createSeededRandom(theme.id + motion.durationMs);
+  const { accent, accentSecondary } = theme.colors;
+  return listSteps(TOP_Y, BOTTOM_Y, count).map((y, index) => {
+    const ringHalfWidth = Math.sqrt((RING_RADIUS + MARGIN) ** 2 - (y - RING_CENTER.y) ** 2);
+    const edgeDistance = getRandom(MARGIN, RING_CENTER.x - ringHalfWidth);
+    return {
+      shapes: drawParticle(index % 3 === 0 ? accentSecondary : accent, theme),
+      x: index % 2 === 0 ? edgeDistance : SCENE_WIDTH - edgeDistance,
+      y,
+      size: getRandom(...sizeRange),
+      motion: { ...motion, durationMs: Math.round(motion.durationMs * getRandom(0.8, 1.25)) },
+      phase: getRandom(0, 1),
+    };
+  });
+}
+
+export function listParticles(theme: Theme): Sprite[] {
+  return scatterSprites(PARTICLE_STYLES[theme.particleId], theme);
+}
+
+export function listFloatingHearts(theme: Theme): Sprite[] {
+  return scatterSprites(HEART_STYLE, theme);
+}
+
+export function listCelebrationConfetti(theme: Theme): Sprite[] {
+  return scatterSprites(CELEBRATION_STYLE, theme);
+}

@@ -1,0 +1,92 @@
+import type { Theme } from '../themeTypes';
+import { drawGlow } from './glow';
+import { HEART_PATH } from './heart';
+import {
+  getPolarPoint,
+  listAngles,
+  listSteps,
+  traceCircle,
+  traceDots,
+  tracePolyline,
+} from './paths';
+import {
+  fillPath,
+  strokePath,
+  transformShapes,
+  type Bounds,
+  type GradientStop,
+  type Shape,
+} from './shapes';
+
+export const RING_RADIUS = 116;
+const HALO_RADIUS = 150;
+
+/** Contains the ring and its glow. */
+export const RING_BOUNDS: Bounds = {
+  x: -HALO_RADIUS,
+  y: -HALO_RADIUS,
+  width: HALO_RADIUS * 2,
+  height: HALO_RADIUS * 2,
+};
+
+/** A whole number, so that each strand meets its own start when the ring is full. */
+const WAVE_COUNT = 5;
+const WAVE_AMPLITUDE = 3.4;
+const DEGREES_PER_SEGMENT = 2;
+const GLOW_STROKE_WIDTHS = [30, 25, 20, 16, 12];
+/** From the halo's inner edge to its outer edge. */
+const HALO_OPACITIES = [0, 0.06, 0.24, 0.62, 1, 0.62, 0.24, 0.06, 0];
+
+function traceStrand(endAngle: number, amplitude: number): string {
+  const angles = listSteps(0, endAngle, Math.ceil(endAngle / DEGREES_PER_SEGMENT) + 2);
+  return tracePolyline(
+    angles.map((angle) => {
+      const offset = amplitude * Math.sin((angle * WAVE_COUNT * Math.PI) / 180);
+      return getPolarPoint(RING_RADIUS + offset, angle);
+    }),
+  );
+}
+
+function drawTrack(color: string, haloOpacity: number): Shape[] {
+  const innerOffset = (2 * RING_RADIUS - HALO_RADIUS) / HALO_RADIUS;
+  const offsetStep = (1 - innerOffset) / (HALO_OPACITIES.length - 1);
+  const stops = HALO_OPACITIES.map((opacity, index): GradientStop => [
+    innerOffset + index * offsetStep,
+    color,
+    opacity,
+  ]);
+  const monthMarks = listAngles(12).map((angle) => getPolarPoint(RING_RADIUS, angle));
+  return [
+    fillPath(
+      traceCircle(0, 0, HALO_RADIUS),
+      { type: 'radial', center: [0, 0], radius: HALO_RADIUS, stops },
+      haloOpacity,
+    ),
+    strokePath(traceCircle(0, 0, RING_RADIUS), color, 1.2, 0.36),
+    fillPath(traceDots(monthMarks, 1.8), color, 0.7),
+  ];
+}
+
+/** Draws the ring around the origin. `progress`, from 0 to 1, runs clockwise from the top. */
+export function drawRing(
+  { colors, mode }: Pick<Theme, 'colors' | 'mode'>,
+  progress: number,
+): Shape[] {
+  const isDark = mode === 'dark';
+  const endAngle = Math.min(1, Math.max(0, progress)) * 360;
+  const [x, y] = getPolarPoint(RING_RADIUS, endAngle);
+  const centerLine = traceStrand(endAngle, 0);
+  const glowColor = isDark ? colors.accent : '#FFFFFF';
+  return [
+    ...drawTrack(colors.accent, isDark ? 0.17 : 0.07),
+    ...GLOW_STROKE_WIDTHS.map((width) =>
+      strokePath(centerLine, glowColor, width, isDark ? 0.035 : 0.11),
+    ),
+    strokePath(traceStrand(endAngle, -WAVE_AMPLITUDE), colors.accentSecondary, 3),
+    strokePath(traceStrand(endAngle, WAVE_AMPLITUDE), colors.accent, 3.6),
+    transformShapes({ x, y }, [
+      drawGlow(0, 0, 32, glowColor, 0.8),
+      { path: HEART_PATH, fill: '#FFFFFF', stroke: colors.accent, strokeWidth: isDark ? 1 : 2 },
+    ]),
+  ];
+}

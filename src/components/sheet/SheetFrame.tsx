@@ -1,0 +1,123 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Easing, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useTheme } from '../../hooks/useTheme';
+import { motion, radius, spacing } from '../../theme/tokens';
+import { FooterFade } from '../FooterFade';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetHeader } from './SheetHeader';
+import type { SheetEntry } from './sheetStack';
+import { useSheetLifecycle } from './useSheetLifecycle';
+
+const ANIMATION = { duration: motion.normalMs, easing: Easing.out(Easing.cubic) };
+
+export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost: boolean }) {
+  const {
+    title,
+    headerTrailing,
+    footer,
+    isScrollable = true,
+    children,
+    status,
+    onRequestClose,
+  } = entry;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { sheetRef, requestCloseAfterDrag } = useSheetLifecycle(entry, isTopmost);
+  const sheetIndex = useSharedValue(-1);
+  const [headerSize, measureHeader] = useLayoutSize();
+  const [footerSize, measureFooter] = useLayoutSize();
+  // A snap point must be positive, also before the first layout.
+  const [contentHeight, setContentHeight] = useState(1);
+  const height = Math.ceil(headerSize.height + contentHeight + footerSize.height);
+  const snapPoints = useMemo(() => [isScrollable ? height : '100%'], [isScrollable, height]);
+
+  return (
+    <View
+      aria-hidden={!isTopmost}
+      pointerEvents={status === 'open' ? 'auto' : 'none'}
+      style={[styles.layer, status === 'hidden' && styles.hidden]}
+    >
+      <SheetBackdrop sheetIndex={sheetIndex} onPress={onRequestClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={styles.fill}
+      >
+        <View pointerEvents="box-none" style={styles.fill}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            snapPoints={snapPoints}
+            topInset={insets.top + spacing.sm}
+            animatedIndex={sheetIndex}
+            animationConfigs={ANIMATION}
+            enableDynamicSizing={false}
+            enableOverDrag={false}
+            enablePanDownToClose
+            handleComponent={null}
+            backgroundComponent={null}
+            onClose={requestCloseAfterDrag}
+          >
+            <View
+              role="dialog"
+              aria-label={title}
+              onAccessibilityEscape={onRequestClose}
+              style={[
+                styles.sheet,
+                { backgroundColor: colors.sheet, boxShadow: `inset 0 1px 0 ${colors.border}` },
+              ]}
+            >
+              <View onLayout={measureHeader}>
+                <SheetHeader title={title} trailing={headerTrailing} onClose={onRequestClose} />
+              </View>
+              {isScrollable ? (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                  <View
+                    onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+                    style={styles.content}
+                  >
+                    {children}
+                  </View>
+                </BottomSheetScrollView>
+              ) : (
+                <View style={styles.fill}>{children}</View>
+              )}
+              <View onLayout={measureFooter} style={{ paddingBottom: insets.bottom }}>
+                <FooterFade color={colors.sheet} />
+                {footer ? <View style={styles.footer}>{footer}</View> : null}
+              </View>
+            </View>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0 },
+  // Unlike `display: 'none'`, this keeps the measured layout.
+  hidden: { transform: [{ translateY: '100%' }] },
+  fill: { flex: 1 },
+  sheet: { flex: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,72 @@
+import { IOSConfig, withPlugins, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { WIDGET_NAMES } from '../../src/domain/widgets';
+import { IOS_FAMILIES_BY_NAME } from './iosFamilies';
+import { ENGLISH_PICKER_TEXT, readPickerTranslations } from './pickerText';
+
+/** The name that expo-widgets gives to the extension's target, group and directory. */
+const TARGET_NAME = 'ExpoWidgetsTarget';
+const STRING_CATALOG_NAME = 'Localizable.xcstrings';
+
+/** The methods used here of the `xcode` package, which has no type declarations. */
+interface XcodeProject {
+  hasFile: (filePath: string) => object | false;
+  findTargetKey: (name: string) => string;
+  addBuildPhase: (files: string[], type: string, comment: string, targetUuid: string) => void;
+}
+
+/** SwiftUI uses the English literals in the generated Swift as localization keys. */
+function buildStringCatalog(): object {
+  const translations = readPickerTranslations();
+  const entries = WIDGET_NAMES.flatMap((name) =>
+    (['name', 'description'] as const).map((field): [string, object] => {
+      const localizations = translations.map(({ language, text }): [string, object] => [
+        language,
+        { stringUnit: { state: 'translated', value: text[name][field] } },
+      ]);
+      return [
+        ENGLISH_PICKER_TEXT[name][field],
+        { localizations: Object.fromEntries(localizations) },
+      ];
+    }),
+  );
+  return { version: '1.0', sourceLanguage: 'en', strings: Object.fromEntries(entries) };
+}
+
+const withPickerTranslations: ConfigPlugin = (config) =>
+  withXcodeProject(config, async (modConfig) => {
+    await writeFile(
+      path.join(modConfig.modRequest.platformProjectRoot, TARGET_NAME, STRING_CATALOG_NAME),
+      JSON.stringify(buildStringCatalog(), null, 2),
+    );
+    const project = modConfig.modResults as XcodeProject;
+    if (project.hasFile(STRING_CATALOG_NAME)) return modConfig;
+    const targetUuid = project.findTargetKey(TARGET_NAME);
+    project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
+    IOSConfig.XcodeUtils.addResourceFileToGroup({
+      filepath: STRING_CATALOG_NAME,
+      groupName: TARGET_NAME,
+      isBuildFile: true,
+      project,
+      targetUuid,
+    });
+    return modConfig;
+  });
+
+export const withIosWidgets: ConfigPlugin = (config) => {
+  const applicationId = config.ios?.bundleIdentifier;
+  if (!applicationId) throw new Error('ios.bundleIdentifier must be set');
+  const settings = {
+    bundleIdentifier: `${applicationId}.widgets`,
+    groupIdentifier: `group.${applicationId}`,
+    widgets: WIDGET_NAMES.map((name) => ({
+      name,
+      displayName: ENGLISH_PICKER_TEXT[name].name,
+      description: ENGLISH_PICKER_TEXT[name].description,
+      ios: { supportedFamilies: IOS_FAMILIES_BY_NAME[name] },
+    })),
+  };
+  // Mods run in reverse order of registration, so the library creates the target first.
+  return withPlugins(config, [withPickerTranslations, ['expo-widgets', settings]]);
+};

@@ -1,0 +1,105 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { WidgetSnapshot, WidgetTimelineEntry } from '../../services/Widgets';
+import { selectIsPremium } from '../../store/selectors';
+import { createSerialQueue } from '../../store/serialQueue';
+import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
+import type { RuntimeCore } from '../runtimeCore';
+import { buildWidgetSnapshot, generateWidgetTimeline } from './widgetSnapshot';
+import { selectWidgetSources } from './widgetSources';
+
+/** Exceeds the animations that follow a save or the first frame. */
+export const WIDGET_DEBOUNCE_MS = 1000;
+/** Small enough that building one batch does not delay input noticeably. */
+const ENTRY_BATCH_SIZE = 4;
+
+export interface WidgetUpdater {
+  /** Refreshes the widgets after each change of their inputs. All rows must be loaded. */
+  startWidgetUpdates: () => Unsubscribe;
+  /** Resolves when the widgets have the current data. A failure is logged, not thrown. */
+  refreshWidgets: () => Promise<void>;
+  /** Builds the current data from storage. The runtime need not be started. */
+  loadSnapshot: () => Promise<WidgetSnapshot>;
+}
+
+/** Returns to the event loop between batches. */
+async function collectEntries(
+  entries: Iterable<WidgetTimelineEntry>,
+): Promise<WidgetTimelineEntry[]> {
+  const timeline = [];
+  for (const entry of entries) {
+    timeline.push(entry);
+    if (timeline.length % ENTRY_BATCH_SIZE === 0) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+  }
+  return timeline;
+}
+
+export function createWidgetUpdater(core: RuntimeCore): WidgetUpdater {
+  const { store, time, locale } = core;
+  const { widgets, lifecycle, logger } = core.services;
+  const runSerially = createSerialQueue();
+  let publishedInputs: object | null = null;
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function selectInputs(): object {
+    const { now, startOfToday } = time.getState();
+    const isPremium = selectIsPremium(store, now.toMillis());
+    return { ...selectWidgetSources(core), startOfToday, isPremium };
+  }
+
+  async function loadInputs(): Promise<void> {
+    await store.openStore();
+    await store.records.loadAllRows();
+    time.refreshTime();
+  }
+
+  async function publishTimeline(): Promise<void> {
+    await loadInputs();
+    const inputs = selectInputs();
+    // iOS limits the number of widget reloads that a background app can request per day.
+    if (shallow(inputs, publishedInputs)) return;
+    const { now } = time.getState();
+    const entries = generateWidgetTimeline(
+      selectWidgetSources(core),
+      now,
+      widgets.timelineDayCount,
+    );
+    await widgets.updateWidgets(await collectEntries(entries));
+    publishedInputs = inputs;
+  }
+
+  function refreshWidgets(): Promise<void> {
+    clearTimeout(debounceTimer);
+    return runSerially(publishTimeline).catch((error: unknown) =>
+      logger.logError('Failed to update the widgets', error),
+    );
+  }
+
+  /** Widgets are visible while the app is in the background, where timers are suspended. */
+  function scheduleRefresh(): void {
+    clearTimeout(debounceTimer);
+    if (lifecycle.isForeground()) {
+      debounceTimer = setTimeout(() => void refreshWidgets(), WIDGET_DEBOUNCE_MS);
+    } else {
+      void refreshWidgets();
+    }
+  }
+
+  return {
+    refreshWidgets,
+
+    startWidgetUpdates: () =>
+      combineUnsubscribes([
+        observeInputs([store, time, locale], selectInputs, scheduleRefresh),
+        lifecycle.subscribeToForeground(scheduleRefresh),
+        () => clearTimeout(debounceTimer),
+      ]),
+
+    async loadSnapshot() {
+      await loadInputs();
+      return buildWidgetSnapshot(selectWidgetSources(core), time.getState().now);
+    },
+  };
+}

@@ -15,6 +15,8 @@ import { RecordNotFoundError, RecordTooLargeError } from './storeErrors';
 
 /** Local edits. Each is one storage write, stamped above the version that it replaces. */
 export interface RecordActions {
+  /** Builds the first version of a record under a new id, for a change of several rows. */
+  buildNewRow: <Type extends RecordType>(type: Type, data: RecordData<Type>) => Row;
   /** Returns the new record's id. */
   createRecord: <Type extends RecordType>(type: Type, data: RecordData<Type>) => Promise<string>;
   /** Writes `data` under `id`, whether the record is live, deleted or new. */
@@ -55,10 +57,9 @@ export function createRecordActions(
   }
 
   function buildEditedRow(type: RecordType, id: string, fields: object): Row {
-    const previousData = records.getRecord(type, id)?.data;
-    const knownFields = recordDataSchemas[type].parse({ ...previousData, ...fields });
-    // `previousData` may hold fields from a newer app, which the schema strips.
-    return buildRow(type, id, { ...previousData, ...knownFields });
+    const data = { ...records.getRecord(type, id)?.data, ...fields };
+    // `data` may hold fields from a newer app, which the schema strips.
+    return buildRow(type, id, { ...data, ...recordDataSchemas[type].parse(data) });
   }
 
   function saveRecord(type: RecordType, id: string, data: object): Promise<void> {
@@ -67,6 +68,7 @@ export function createRecordActions(
 
   return {
     saveRecord,
+    buildNewRow: (type, data) => buildEditedRow(type, createId(random), data),
 
     async createRecord(type, data) {
       const id = createId(random);

@@ -2,6 +2,8 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import path from 'node:path';
+import { withAndroidWidgets } from './config/widgets/withAndroidWidgets';
+import { withIosWidgets } from './config/widgets/withIosWidgets';
 import { withStorageSize } from './config/withStorageSize';
 import { version } from './package.json';
 import { LANGUAGES } from './src/domain/languages';
@@ -90,4 +92,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withStorageSize(config);
+export default withAndroidWidgets(withIosWidgets(withStorageSize(config)));

@@ -1,3 +1,4 @@
+import { unavailableBilling } from '../../src/adapters/billing';
 import { clipboard } from '../../src/adapters/clipboard';
 import { clock } from '../../src/adapters/clock';
 import { lifecycle } from '../../src/adapters/lifecycle';
@@ -7,16 +8,21 @@ import { network } from '../../src/adapters/network';
 import { random } from '../../src/adapters/random';
 import { storage } from '../../src/adapters/storage';
 import type { Services } from '../../src/services/Services';
+import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { keyStore } from './keyStore';
 import { localization } from './localization';
+import { createBrowserNotifications } from './notifications';
 import { shareSheet } from './shareSheet';
+import { widgets } from './widgets';
 
 /** Returns the production adapters that work in a browser, and a browser adapter for the rest. */
 export function createBrowserServices(): Omit<Services, 'loadBackend'> {
   return {
+    billing: unavailableBilling,
     clipboard,
     clock,
+    documentPicker,
     files,
     keyStore,
     lifecycle,
@@ -24,8 +30,10 @@ export function createBrowserServices(): Omit<Services, 'loadBackend'> {
     localization,
     logger,
     network,
+    notifications: createBrowserNotifications(),
     random,
     shareSheet,
     storage,
+    widgets,
   };
 }

@@ -1,6 +1,8 @@
 import type { Services } from '../services/Services';
+import { unavailableBilling } from './billing';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
+import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { keyStore } from './keyStore';
 import { lifecycle } from './lifecycle';
@@ -8,15 +10,19 @@ import { links } from './links';
 import { localization } from './localization';
 import { logger } from './logger';
 import { network } from './network';
+import { createNotifications } from './notifications';
 import { random } from './random';
 import { shareSheet } from './shareSheet';
 import { storage } from './storage';
+import { widgets } from './widgets/widgets';
 
 /** Returns the services that iOS and Android provide. */
 export function createDeviceServices(): Omit<Services, 'loadBackend'> {
   return {
+    billing: unavailableBilling,
     clipboard,
     clock,
+    documentPicker,
     files,
     keyStore,
     lifecycle,
@@ -24,8 +30,10 @@ export function createDeviceServices(): Omit<Services, 'loadBackend'> {
     localization,
     logger,
     network,
+    notifications: createNotifications(),
     random,
     shareSheet,
     storage,
+    widgets,
   };
 }

@@ -1,7 +1,9 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { BackendLoader } from './Backend';
+import type { Billing } from './Billing';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
 import type { KeyStore } from './KeyStore';
 import type { KeyValueStorage } from './KeyValueStorage';
@@ -9,13 +11,17 @@ import type { Links } from './Links';
 import type { Localization } from './Localization';
 import type { Logger } from './Logger';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { Notifications } from './Notifications';
 import type { RandomSource } from './RandomSource';
 import type { ShareSheet } from './ShareSheet';
+import type { Widgets } from './Widgets';
 
 /** Every platform and server capability of the app. An entry point supplies the implementations. */
 export interface Services {
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
+  documentPicker: DocumentPicker;
   files: FileStore;
   keyStore: KeyStore;
   lifecycle: AppLifecycle;
@@ -25,7 +31,9 @@ export interface Services {
   localization: Localization;
   logger: Logger;
   network: NetworkMonitor;
+  notifications: Notifications;
   random: RandomSource;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;
+  widgets: Widgets;
 }

@@ -1,7 +1,9 @@
+import { unavailableBilling } from '../../src/adapters/billing';
 import type { BackendLoader } from '../../src/services/Backend';
 import type { Services } from '../../src/services/Services';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeClock } from './fakeClock';
+import { createFakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeFileStore } from './fakeFileStore';
 import { createFakeKeyStore } from './fakeKeyStore';
 import { createFakeLifecycle } from './fakeLifecycle';
@@ -9,9 +11,11 @@ import { createFakeLinks } from './fakeLinks';
 import { createFakeLocalization } from './fakeLocalization';
 import { createFakeLogger } from './fakeLogger';
 import { createFakeNetwork } from './fakeNetwork';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakeRandom } from './fakeRandom';
 import { createFakeShareSheet } from './fakeShareSheet';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeWidgets } from './fakeWidgets';
 
 /** The services of one device. A second runtime on the same services simulates a restart. */
 export function createFakeServices<Overrides extends Partial<Services>>(
@@ -19,8 +23,10 @@ export function createFakeServices<Overrides extends Partial<Services>>(
 ) {
   const files = createFakeFileStore();
   return {
+    billing: unavailableBilling,
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
+    documentPicker: createFakeDocumentPicker(files),
     files,
     keyStore: createFakeKeyStore(),
     lifecycle: createFakeLifecycle(),
@@ -29,9 +35,11 @@ export function createFakeServices<Overrides extends Partial<Services>>(
     localization: createFakeLocalization(),
     logger: createFakeLogger(),
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     random: createFakeRandom(),
     shareSheet: createFakeShareSheet(files),
     storage: createFakeStorage(),
+    widgets: createFakeWidgets(),
     ...overrides,
   };
 }

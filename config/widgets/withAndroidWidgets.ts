@@ -88,14 +88,13 @@ const withPickerTranslations: ConfigPlugin = (config) =>
     },
   ]);
 
-export const withAndroidWidgets: ConfigPlugin = (config) =>
-  // Mods run in reverse order of registration, so the library's run first.
-  withPlugins(config, [
+export const withAndroidWidgets: ConfigPlugin = (config) => {
+  const settings = { fonts: FONT_PATHS, widgets: WIDGET_NAMES.map(buildWidgetConfig) };
+  config.plugins = [...(config.plugins ?? []), ['react-native-android-widget', settings]];
+  // The mods of `config.plugins` run first, so these can replace the library's output.
+  return withPlugins(config, [
     withLauncherImageProvider,
     withPickerTranslations,
     withDefaultPickerText,
-    [
-      'react-native-android-widget',
-      { fonts: FONT_PATHS, widgets: WIDGET_NAMES.map(buildWidgetConfig) },
-    ],
   ]);
+};

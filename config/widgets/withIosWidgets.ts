@@ -1,4 +1,4 @@
-import { IOSConfig, withPlugins, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
+import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { WIDGET_NAMES } from '../../src/domain/widgets';
@@ -11,7 +11,7 @@ const STRING_CATALOG_NAME = 'Localizable.xcstrings';
 
 /** The methods used here of the `xcode` package, which has no type declarations. */
 interface XcodeProject {
-  hasFile: (filePath: string) => object | false;
+  hasFile: (filePath: string) => { lastKnownFileType: string } | false;
   findTargetKey: (name: string) => string;
   addBuildPhase: (files: string[], type: string, comment: string, targetUuid: string) => void;
 }
@@ -51,6 +51,9 @@ const withPickerTranslations: ConfigPlugin = (config) =>
       project,
       targetUuid,
     });
+    // The `xcode` package does not recognize the file extension.
+    const fileReference = project.hasFile(STRING_CATALOG_NAME);
+    if (fileReference) fileReference.lastKnownFileType = 'text.json.xcstrings';
     return modConfig;
   });
 
@@ -67,6 +70,7 @@ export const withIosWidgets: ConfigPlugin = (config) => {
       ios: { supportedFamilies: IOS_FAMILIES_BY_NAME[name] },
     })),
   };
-  // Mods run in reverse order of registration, so the library creates the target first.
-  return withPlugins(config, [withPickerTranslations, ['expo-widgets', settings]]);
+  config.plugins = [...(config.plugins ?? []), ['expo-widgets', settings]];
+  // The mods of `config.plugins` run first, so the library has created the target by then.
+  return withPickerTranslations(config);
 };

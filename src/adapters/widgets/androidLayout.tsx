@@ -23,6 +23,7 @@ import {
   type WidgetSize,
 } from '../../features/widgets/layouts/widgetLayout';
 import type { WidgetData, WidgetLink } from '../../services/WidgetData';
+import { serializeSvg } from '../../theme/art/serializeSvg';
 
 /** Each `fontFamily` is the name of a file that config/widgets copies into the app's assets. */
 const STYLE_BY_VARIANT: Record<TextNode['variant'], TextWidgetStyle> = {

@@ -1,0 +1,42 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Entrance } from '../../components/Entrance';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { WIDGET_NAMES } from '../../domain/widgets';
+import { useAreRecordsLoaded } from '../../hooks/useAppStore';
+import { useWidgetPreviews } from './useWidgetPreviews';
+import { WidgetCard } from './WidgetCard';
+import { WidgetInstructionsSheet } from './WidgetInstructionsSheet';
+
+export function WidgetsScreen() {
+  const { t } = useTranslation();
+  const areRecordsLoaded = useAreRecordsLoaded();
+  const previews = useWidgetPreviews();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <Screen
+      header={<ScreenHeader title={t('widgets.gallery.title')} navigation="back" />}
+      footer={
+        <Button
+          label={t('widgets.gallery.instructionsTitle')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      }
+    >
+      <Text tone="muted">{t('widgets.gallery.introduction')}</Text>
+      {areRecordsLoaded &&
+        WIDGET_NAMES.map((name, index) => (
+          <Entrance key={name} index={index}>
+            <WidgetCard name={name} data={previews[name]} />
+          </Entrance>
+        ))}
+      <Notice icon={EyeOff} message={t('widgets.gallery.privacy')} />
+      {isSheetOpen && <WidgetInstructionsSheet onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}

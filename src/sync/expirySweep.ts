@@ -1,0 +1,53 @@
+import { EXPIRING_RECORD_TYPES, isNoteExpired, isRemovable } from '../domain/expiry';
+import { isLiveRecord, type RecordVersion } from '../domain/records';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import type { AppStore } from '../store/appStore';
+import type { Observable } from '../store/Observable';
+import { combineUnsubscribes } from '../store/subscriptions';
+import { createRetryingTask } from './retryingTask';
+import type { SyncContext } from './SyncContext';
+
+/** A note that expired in this device's queue. It stays, so that the user can send it again. */
+export function isUnsentNote(store: AppStore, record: RecordVersion, nowMs: number): boolean {
+  return (
+    isLiveRecord(record, 'nudge') &&
+    isNoteExpired(record.data, nowMs) &&
+    record.data.from === store.getDeviceId() &&
+    store.records.getRow(record.id)?.isPending === true
+  );
+}
+
+function listRemovableIds({ services, store }: SyncContext): string[] {
+  const nowMs = services.clock.getNowMs();
+  return EXPIRING_RECORD_TYPES.flatMap((type) => store.records.listRecords(type))
+    .filter((record) => isRemovable(record, nowMs) && !isUnsentNote(store, record, nowMs))
+    .map(({ id }) => id);
+}
+
+/** A document's deletion is queued before its row is removed, so no crash leaves it on the server. */
+async function removeExpiredRecords(context: SyncContext): Promise<void> {
+  const { store, calls } = context;
+  const expiredIds = new Set(listRemovableIds(context));
+  if (expiredIds.size === 0) return;
+
+  const { membership } = store.pairing.getState();
+  if (membership) {
+    await calls.appendCalls(
+      membership.pairId,
+      Array.from(expiredIds, (recordId) => ({ name: 'deleteRecord', recordId })),
+    );
+  }
+  await store.records.applyChanges(() => ({
+    // A keep may have been stored since the first check.
+    removedIds: listRemovableIds(context).filter((id) => expiredIds.has(id)),
+  }));
+}
+
+/** Removes expired rows and this uid's documents for them, now and at each change of `time`. */
+export function startExpirySweep(context: SyncContext, time: Observable<unknown>): Unsubscribe {
+  const task = createRetryingTask(context.services, 'remove expired records', () =>
+    removeExpiredRecords(context),
+  );
+  task.requestRun();
+  return combineUnsubscribes([task.stop, time.subscribe(task.requestRun)]);
+}

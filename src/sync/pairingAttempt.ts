@@ -1,0 +1,116 @@
+import { ServerError, type ServerErrorCode } from '../../contract/ServerError';
+import type { Backend } from '../services/Backend';
+import { saveOwnProfile } from '../store/coupleActions';
+import type { Membership } from '../store/pairingState';
+import { selectIsPaired, selectOwnProfile } from '../store/selectors';
+import { StorageWriteError } from '../store/storeErrors';
+import { dispatchPairDeletions } from './callDispatcher';
+import type { PairCipher } from './encryption';
+import { deleteStaleSecrets, hasPartnerData, leavePair } from './membership';
+import { savePairKey } from './pairSecrets';
+import { requireBackend } from './requireBackend';
+import type { SyncContext } from './SyncContext';
+import { enqueueAllRecords } from './uploadQueue';
+
+export type PairingFailureReason =
+  | 'invalidCode'
+  | 'ownCode'
+  /** The code is unknown, used or expired. The server does not say which. */
+  | 'codeNotFound'
+  | 'alreadyPaired'
+  /** The rows may hold a partner's data, and `isSamePartner` was not set. */
+  | 'partnerUnconfirmed'
+  | 'offline'
+  | 'rateLimited'
+  /** The build has no Firebase settings. */
+  | 'noBackend'
+  | 'storageFailure'
+  | 'unexpected';
+
+export type PairingResult = { ok: true } | { ok: false; reason: PairingFailureReason };
+
+export interface PairingOptions {
+  /** The user has confirmed that the existing story may be sent to this partner. */
+  isSamePartner?: boolean;
+}
+
+/** The server's confirmation of a new member. `inviteExpiresAt` is `null` for the joiner. */
+type Admission = Pick<Membership, 'uid' | 'inviteExpiresAt'>;
+
+interface PairingAttempt extends PairingOptions {
+  code: string;
+  requestAdmission: (backend: Backend, cipher: PairCipher) => Promise<Admission>;
+}
+
+const REASONS_BY_ERROR_CODE: Partial<Record<ServerErrorCode, PairingFailureReason>> = {
+  'not-found': 'codeNotFound',
+  unavailable: 'offline',
+  'resource-exhausted': 'rateLimited',
+};
+
+function getFailureReason(error: unknown): PairingFailureReason {
+  if (error instanceof ServerError) return REASONS_BY_ERROR_CODE[error.code] ?? 'unexpected';
+  return error instanceof StorageWriteError ? 'storageFailure' : 'unexpected';
+}
+
+async function findFailedPrecondition(
+  { services, store }: SyncContext,
+  { isSamePartner }: PairingOptions,
+): Promise<PairingFailureReason | null> {
+  await store.records.loadAllRows();
+  if (!services.loadBackend) return 'noBackend';
+  if (selectIsPaired(store)) return 'alreadyPaired';
+  if (hasPartnerData(store) && !isSamePartner) return 'partnerUnconfirmed';
+  return (await services.network.isOnline()) ? null : 'offline';
+}
+
+/** The rows are queued first. One write then starts the membership with an empty cursor. */
+async function startMembership(
+  context: SyncContext,
+  pairId: string,
+  admission: Admission,
+): Promise<void> {
+  const isJoiner = admission.inviteExpiresAt === null;
+  await enqueueAllRecords(context);
+  await context.store.pairing.updateValue((state) => ({
+    ...state,
+    status: isJoiner ? 'paired' : 'waiting',
+    wasPaired: state.wasPaired || isJoiner,
+    notice: null,
+    membership: {
+      ...admission,
+      pairId,
+      partnerUid: null,
+      cursor: [],
+      isStartDateUndecided: isJoiner,
+      partnerCouple: null,
+    },
+  }));
+}
+
+/** The steps that creating and joining share. An open invitation is cancelled first. */
+export async function attemptPairing(
+  context: SyncContext,
+  attempt: PairingAttempt,
+): Promise<PairingResult> {
+  const { services, store } = context;
+  const failedPrecondition = await findFailedPrecondition(context, attempt);
+  if (failedPrecondition) return { ok: false, reason: failedPrecondition };
+
+  try {
+    await leavePair(context);
+    await dispatchPairDeletions(context);
+    if (!selectOwnProfile(store)) {
+      await saveOwnProfile(store, { timeZone: services.clock.getTimeZone() });
+    }
+    const cipher = await savePairKey(services, attempt.code);
+    const admission = await attempt.requestAdmission(await requireBackend(services), cipher);
+    await startMembership(context, cipher.pairId, admission);
+    return { ok: true };
+  } catch (error) {
+    const reason = getFailureReason(error);
+    if (reason === 'unexpected') services.logger.logError('Pairing failed', error);
+    await deleteStaleSecrets(context);
+    return { ok: false, reason };
+  }
+}

@@ -1,0 +1,37 @@
+import { saveOwnProfile } from '../store/coupleActions';
+import { selectIsPaired, selectOwnName } from '../store/selectors';
+import { leavePair } from './membership';
+import type { SyncContext } from './SyncContext';
+
+/** `wasPaired` is cleared last, so that pairing still asks first if a crash leaves any row. */
+export async function eraseStory(context: SyncContext): Promise<void> {
+  const { services, store } = context;
+  await leavePair(context);
+  await store.records.removeAllRows();
+  await services.files.emptyDirectory('kept');
+  await store.updateSettings({ partnerNickname: '' });
+  await store.device.updateValue((device) => ({ ...device, formerDeviceIds: [] }));
+  await store.pairing.resetValue();
+}
+
+export async function startNewStory(context: SyncContext): Promise<void> {
+  const { services, store } = context;
+  const name = selectOwnName(store);
+  await eraseStory(context);
+  await saveOwnProfile(store, { name, timeZone: services.clock.getTimeZone() });
+}
+
+export async function markStoryAsPaired(
+  context: SyncContext,
+  partnerDeviceId: string | null,
+): Promise<void> {
+  if (selectIsPaired(context.store)) return;
+  // An open invitation would pass the story to whoever holds its code, without the question.
+  await leavePair(context);
+  await context.store.pairing.updateValue((state) => ({
+    ...state,
+    status: 'unpaired',
+    wasPaired: true,
+    partnerDeviceId: state.partnerDeviceId ?? partnerDeviceId,
+  }));
+}

@@ -1,0 +1,68 @@
+import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import type { AppStore } from '../store/appStore';
+import type { Observable } from '../store/Observable';
+import { createSerialQueue } from '../store/serialQueue';
+import { combineUnsubscribes } from '../store/subscriptions';
+import { createCallQueue, type Call } from './callQueue';
+import { createConnectionManager, type ConnectionManager } from './connectionManager';
+import type { MatchSubject } from './encryption';
+import { startExpirySweep } from './expirySweep';
+import { deleteStaleSecrets } from './membership';
+import { createPairingActions, type PairingActions } from './pairingActions';
+import { loadPairCipher } from './pairSecrets';
+import { refreshOnlineStatus, startStatusUpdates } from './statusUpdates';
+import type { SyncContext, SyncServices } from './SyncContext';
+import { INITIAL_STATUS, type SyncStatus } from './syncStatus';
+
+/** Keeps `store` equal to the partner's. Without a pair it never calls `loadBackend`. */
+export interface SyncClient extends Pick<ConnectionManager, 'syncOnce'> {
+  status: Observable<SyncStatus>;
+  pairing: PairingActions;
+  /** Call it once all rows are loaded. Expiry is checked at each change of `time`. */
+  startSync: (time: Observable<unknown>) => Promise<Unsubscribe>;
+  /** Resolves once `call` is persisted. Does nothing without a pair. Save an event's record first. */
+  enqueueCall: (call: Exclude<Call, { name: 'deleteRecord' | 'deletePair' }>) => Promise<void>;
+  /** Returns `null` without a pair. */
+  getMatchFlag: (subject: MatchSubject) => Promise<string | null>;
+}
+
+export function createSyncClient(services: SyncServices, store: AppStore): SyncClient {
+  const status = createStore(() => INITIAL_STATUS);
+  const calls = createCallQueue(services);
+  const runPairingChange = createSerialQueue();
+  const context: SyncContext = { services, store, status, calls, runPairingChange };
+  const connectionManager = createConnectionManager(context);
+
+  return {
+    status,
+    pairing: createPairingActions(context),
+
+    async startSync(time) {
+      await calls.loadCalls();
+      runPairingChange(() => deleteStaleSecrets(context)).catch((error: unknown) =>
+        services.logger.logError('Failed to delete stale pair secrets', error),
+      );
+      return combineUnsubscribes([
+        startStatusUpdates(context, time),
+        startExpirySweep(context, time),
+        connectionManager.startConnecting(),
+      ]);
+    },
+
+    async syncOnce(whileConnected) {
+      await refreshOnlineStatus(context);
+      return connectionManager.syncOnce(whileConnected);
+    },
+
+    async enqueueCall(call) {
+      const { membership } = store.pairing.getState();
+      if (membership) await calls.appendCalls(membership.pairId, [call]);
+    },
+
+    async getMatchFlag(subject) {
+      const cipher = await loadPairCipher(services);
+      return cipher?.deriveMatchFlag(subject) ?? null;
+    },
+  };
+}

@@ -2,12 +2,14 @@ import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { memoizeAsync } from '../store/memoizeAsync';
 import { combineUnsubscribes } from '../store/subscriptions';
+import { createSyncClient, type SyncClient } from '../sync/syncClient';
 import { startProfileTimeZoneUpdates } from './profileTimeZone';
 import { createReminders, type Reminders } from './reminders/reminders';
 import { createRuntimeCore, type RuntimeCore } from './runtimeCore';
 import { createWidgetUpdater, type WidgetUpdater } from './widgets/widgetUpdater';
 
 export interface AppRuntime extends RuntimeCore {
+  sync: SyncClient;
   reminders: Reminders;
   widgets: WidgetUpdater;
   /** Opens the store, loads every row and starts the subscribers, once. */
@@ -21,6 +23,7 @@ export interface AppRuntime extends RuntimeCore {
 export function createAppRuntime(services: Services): AppRuntime {
   const core = createRuntimeCore(services);
   const { store, time } = core;
+  const sync = createSyncClient(services, store);
   const reminders = createReminders(core);
   const widgets = createWidgetUpdater(core);
   const unsubscribes: Unsubscribe[] = [];
@@ -30,6 +33,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     await store.records.loadAllRows();
     unsubscribes.push(
       time.startTicking(),
+      await sync.startSync(time),
       startProfileTimeZoneUpdates(core),
       reminders.startReminders(),
       widgets.startWidgetUpdates(),
@@ -37,7 +41,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   });
 
   async function deleteAllData(): Promise<void> {
-    await store.records.removeAllRows();
+    await sync.pairing.eraseStory();
     await store.settings.resetValue();
     await reminders.clearNotifications();
     await widgets.refreshWidgets();
@@ -45,6 +49,7 @@ export function createAppRuntime(services: Services): AppRuntime {
 
   return {
     ...core,
+    sync,
     reminders,
     widgets,
     startRuntime,

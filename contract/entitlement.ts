@@ -12,5 +12,11 @@ export const verifiedEntitlementSchema = z.object({
   trialEnds: z.int().nullable(),
 });
 
+/** The document `entitlements/{uid}`. `purchaseId` is constant across renewals and restores. */
+export const verifiedPurchaseSchema = verifiedEntitlementSchema.extend({
+  purchaseId: z.string().min(1),
+});
+
 export type PremiumPlan = z.infer<typeof premiumPlanSchema>;
 export type VerifiedEntitlement = z.infer<typeof verifiedEntitlementSchema>;
+export type VerifiedPurchase = z.infer<typeof verifiedPurchaseSchema>;

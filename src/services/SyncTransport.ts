@@ -1,4 +1,5 @@
 import type { Envelope } from '../../contract/envelope';
+import type { PairDocument } from '../../contract/pair';
 import type { ServerError } from '../../contract/ServerError';
 import type { Unsubscribe } from './Unsubscribe';
 
@@ -8,14 +9,15 @@ export interface SnapshotObserver<Snapshot> {
   onError: (error: ServerError) => void;
 }
 
-export interface PairDocument {
-  memberIds: string[];
-  /** Epoch milliseconds by uid. */
-  premiumExpiresAt: Record<string, number>;
+export type { PairDocument };
+
+/** Selects the documents that `ownerUid` wrote with `syncedAt >= sinceMs`. */
+export interface RecordQuery {
+  ownerUid: string;
+  sinceMs: number;
 }
 
 export interface RecordDocument {
-  ownerUid: string;
   /** The server time of the write, in epoch milliseconds. */
   syncedAt: number;
   envelope: Envelope;
@@ -25,12 +27,12 @@ export interface SyncTransport {
   /** The snapshot is `null` when the pair does not exist. */
   subscribeToPair: (pairId: string, observer: SnapshotObserver<PairDocument | null>) => Unsubscribe;
   /**
-   * The first snapshot holds every document with `syncedAt >= sinceMs` and may be empty. Later
+   * The first snapshot holds every document that matches `query` and may be empty. Later
    * snapshots hold added and modified documents. Removals are not reported.
    */
   subscribeToRecords: (
     pairId: string,
-    sinceMs: number,
+    query: RecordQuery,
     observer: SnapshotObserver<RecordDocument[]>,
   ) => Unsubscribe;
   /** Writes this uid's document. Resolves on acknowledgement; does not settle while offline. */

@@ -1,0 +1,10 @@
+import type { BackendLoader } from '../../src/services/Backend';
+import { memoizeAsync } from '../../src/store/memoizeAsync';
+
+/** Like the production loader, evaluates Firebase on the first call. */
+export function createEmulatorBackendLoader(host: string): BackendLoader {
+  return memoizeAsync(async () => {
+    const { createEmulatorBackend } = await import('./emulatorBackend');
+    return createEmulatorBackend(host);
+  });
+}

@@ -1,0 +1,31 @@
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { FUNCTIONS_REGION } from '../../contract/callables';
+import type { FirebaseConnection } from '../../src/api/firebaseBackend';
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../emulatorSettings';
+
+interface ConnectionOptions {
+  host: string;
+  persistence: Persistence;
+  /** Distinguishes several clients in one process. */
+  appName?: string;
+}
+
+export function connectToEmulators({
+  host,
+  persistence,
+  appName,
+}: ConnectionOptions): FirebaseConnection {
+  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' }, appName);
+
+  const auth = initializeAuth(app, { persistence });
+  connectAuthEmulator(auth, `http://${host}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
+
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, host, EMULATOR_PORTS.firestore);
+
+  const functionsOrigin = `http://${host}:${EMULATOR_PORTS.functions}`;
+  const functionsUrl = `${functionsOrigin}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
+  return { auth, firestore, functionsUrl };
+}

@@ -1,0 +1,34 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Backend } from '../services/Backend';
+import { createFirebaseSession } from './firebaseSession';
+import { createFirestorePushGateway } from './firestorePushGateway';
+import { createFirestoreTransport } from './firestoreTransport';
+import { createFunctionsBlobStore } from './functionsBlobStore';
+import { createFunctionsClient } from './functionsClient';
+import { createPairingApi } from './pairingApi';
+
+export interface FirebaseConnection {
+  auth: Auth;
+  firestore: Firestore;
+  /** A function's address is `<functionsUrl>/<name>`. */
+  functionsUrl: string;
+}
+
+export function createFirebaseBackend({
+  auth,
+  firestore,
+  functionsUrl,
+}: FirebaseConnection): Backend {
+  const session = createFirebaseSession(auth);
+  const functions = createFunctionsClient(functionsUrl, session);
+  return {
+    pairingApi: createPairingApi(functions, session),
+    transport: createFirestoreTransport(firestore, session),
+    purchaseApi: {
+      verifyPurchase: (receipt) => functions.callFunction('verifyPurchase', { receipt }),
+    },
+    pushGateway: createFirestorePushGateway(firestore, functions, session),
+    blobStore: createFunctionsBlobStore(functions),
+  };
+}

@@ -1,0 +1,80 @@
+import { COUPLE_RECORD_ID, isPrivateRecord, type RecordVersion } from '../../domain/records';
+import { splitIntoChunks } from '../../sync/splitIntoChunks';
+import type { BackupContext } from './BackupContext';
+import { adoptIdentity, type Exporter } from './exporterIdentity';
+import type { ProgressListener } from './exportFormat';
+import { mergeImportedRecord } from './mergeImportedRecord';
+import type { ExportedMedia, ExportFile } from './openExportFile';
+
+const RECORD_BATCH_SIZE = 200;
+
+function mergeRecords(
+  { services, store }: BackupContext,
+  records: readonly RecordVersion[],
+): RecordVersion[] {
+  const nowMs = services.clock.getNowMs();
+  return records.flatMap((record) => {
+    const localRecord = store.records.getRow(record.id)?.record;
+    return mergeImportedRecord(localRecord, record, store.getDeviceId(), nowMs) ?? [];
+  });
+}
+
+/** The partner's private plans stay the partner's. */
+function listImportableRecords({ data }: ExportFile, exporter: Exporter): RecordVersion[] {
+  return data.records.filter((record) => exporter === 'self' || !isPrivateRecord(record));
+}
+
+/** Returns the versions that importing `file` would store. */
+export function listChangedRecords(
+  context: BackupContext,
+  file: ExportFile,
+  exporter: Exporter,
+): RecordVersion[] {
+  return mergeRecords(context, listImportableRecords(file, exporter));
+}
+
+/** Only its keeper holds a kept file, so the partner's export adds none. */
+export async function listMissingMedia(
+  { keptFiles }: BackupContext,
+  file: ExportFile,
+  exporter: Exporter,
+): Promise<ExportedMedia[]> {
+  const keptIds = new Set(await keptFiles.listKeptIds());
+  return file.media.filter(({ recordId }) => exporter === 'self' && !keptIds.has(recordId));
+}
+
+/** Every step only adds, so running it again completes an import that was interrupted. */
+export async function applyImport(
+  context: BackupContext,
+  file: ExportFile,
+  exporter: Exporter,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const { store, keptFiles } = context;
+  const missingMedia = await listMissingMedia(context, file, exporter);
+  const records = listImportableRecords(file, exporter);
+  // The couple is written last, because its existence marks onboarding as complete.
+  const batches = [
+    ...splitIntoChunks(
+      records.filter(({ id }) => id !== COUPLE_RECORD_ID),
+      RECORD_BATCH_SIZE,
+    ),
+    records.filter(({ id }) => id === COUPLE_RECORD_ID),
+  ];
+  const stepCount = missingMedia.length + batches.length;
+
+  await adoptIdentity(context, file.data, exporter);
+  for (const [index, { recordId, readBytes }] of missingMedia.entries()) {
+    await keptFiles.saveKeptFile(recordId, await readBytes());
+    onProgress((index + 1) / stepCount);
+  }
+  for (const [index, batch] of batches.entries()) {
+    await store.records.applyChanges(() => ({
+      rows: mergeRecords(context, batch).map((record) => ({
+        record,
+        isPending: !isPrivateRecord(record),
+      })),
+    }));
+    onProgress((missingMedia.length + index + 1) / stepCount);
+  }
+}

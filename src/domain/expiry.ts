@@ -1,10 +1,11 @@
-import { DAY_MS, MINUTE_MS } from './durations';
+import { MAX_BLOB_TTL_MS, OPENED_BLOB_TTL_MS } from '../../contract/limits';
+import { DAY_MS } from './durations';
 import type { RecordData } from './recordData';
 import { isLiveRecord, type RecordVersion } from './records';
 
 export const NOTE_TTL_MS = DAY_MS;
-export const MEDIA_VIEWING_PERIOD_MS = 20 * MINUTE_MS;
-export const UNOPENED_MEDIA_TTL_MS = 7 * DAY_MS;
+export const MEDIA_VIEWING_PERIOD_MS = OPENED_BLOB_TTL_MS;
+export const UNOPENED_MEDIA_TTL_MS = MAX_BLOB_TTL_MS;
 
 /** How long a mood and expired media remain. A date lasts at most 36 hours after UTC midnight. */
 const RETENTION_PERIOD_MS = 2 * DAY_MS;

@@ -77,7 +77,7 @@ async function dispatchCall(context: SyncContext, queuedCall: QueuedCall): Promi
   await calls.removeCalls((entry) => entry === queuedCall);
 }
 
-/** `deletePair` needs the pair's token claim, which creating or joining another pair replaces. */
+/** Precedes creating or joining a pair, so that a uid is never a member of two. */
 export async function dispatchPairDeletions(context: SyncContext): Promise<void> {
   await context.calls.loadCalls();
   for (const queuedCall of context.calls.listCalls().filter(isPairDeletion)) {

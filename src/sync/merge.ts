@@ -3,7 +3,7 @@ import { isPrivateRecord, type RecordVersion } from '../domain/records';
 import type { Row } from '../store/rowStorage';
 
 /** A total order, so both devices select the same version whatever the order of arrival. */
-function isNewerVersion(candidate: RecordVersion, current: RecordVersion): boolean {
+export function isNewerVersion(candidate: RecordVersion, current: RecordVersion): boolean {
   return candidate.updatedAt === current.updatedAt
     ? candidate.deviceId > current.deviceId
     : candidate.updatedAt > current.updatedAt;

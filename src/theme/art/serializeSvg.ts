@@ -3,7 +3,7 @@ import { convertToSvgElements, formatViewBox, type SvgElement } from './svgEleme
 
 /** XML hyphenates presentation attributes: `strokeWidth` is `stroke-width`. */
 function getXmlAttributeName(name: string): string {
-  return name.replace(/^(stop|stroke)(.+)/, (_, prefix, suffix) =>
+  return name.replace(/^(fill|stop|stroke)(.+)/, (_, prefix, suffix) =>
     `${prefix}-${suffix}`.toLowerCase(),
   );
 }

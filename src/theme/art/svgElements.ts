@@ -53,9 +53,11 @@ export function convertToSvgElements(shapes: readonly Shape[], idPrefix: string)
     const attributes = {
       d: path,
       fill: registerPaint(fill),
-      ...(opacity < 1 && { opacity }),
+      // Unlike `opacity`, `fillOpacity` and `strokeOpacity` need no offscreen layer.
+      fillOpacity: opacity,
       ...(stroke && {
         stroke: registerPaint(stroke),
+        strokeOpacity: opacity,
         strokeWidth,
         strokeLinecap: 'round',
         strokeLinejoin: 'round',

@@ -28,29 +28,25 @@ export interface SheetStack extends Observable<readonly SheetEntry[]> {
 
 export function createSheetStack(): SheetStack {
   const { setState, ...observable } = createStore<readonly SheetEntry[]>(() => []);
+  // Replacing a value keeps its position in a `Map`.
+  const entriesById = new Map<string, SheetEntry>();
 
-  function updateSheet(id: string, fields: Partial<SheetEntry>): void {
-    setState(
-      (entries) => entries.map((entry) => (entry.id === id ? { ...entry, ...fields } : entry)),
-      true,
-    );
+  function upsertSheet(entry: SheetEntry): void {
+    entriesById.set(entry.id, entry);
+    setState([...entriesById.values()], true);
   }
 
-  return {
-    ...observable,
-    upsertSheet(entry) {
-      const entries = observable.getState();
-      const isMounted = entries.some(({ id }) => id === entry.id);
-      setState(
-        isMounted
-          ? entries.map((other) => (other.id === entry.id ? entry : other))
-          : [...entries, entry],
-        true,
-      );
-    },
-    closeSheet: (id) => updateSheet(id, { status: 'closing' }),
-    removeSheet: (id) => setState((entries) => entries.filter((entry) => entry.id !== id), true),
-  };
+  function closeSheet(id: string): void {
+    const entry = entriesById.get(id);
+    if (entry) upsertSheet({ ...entry, status: 'closing' });
+  }
+
+  function removeSheet(id: string): void {
+    entriesById.delete(id);
+    setState([...entriesById.values()], true);
+  }
+
+  return { ...observable, upsertSheet, closeSheet, removeSheet };
 }
 
 export const SheetStackContext = createContext<SheetStack | null>(null);

@@ -1,6 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { motion } from '../../theme/tokens';
 import { useSheetStack, type SheetEntry } from './sheetStack';
 
@@ -23,7 +23,7 @@ export function useSheetLifecycle({ id, status, onRequestClose }: SheetEntry, is
   }, [dragCloseCount, status]);
 
   useEffect(() => {
-    if (!isTopmost || process.env.EXPO_OS !== 'android') return;
+    if (!isTopmost || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onRequestClose();
       return true;

@@ -1,0 +1,19 @@
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { AppProviders } from './features/startup/AppProviders';
+import type { AppRuntime } from './runtime/appRuntime';
+import { motion } from './theme/tokens';
+
+// `AppearanceProvider` hides the splash screen.
+void SplashScreen.preventAutoHideAsync();
+SplashScreen.setOptions({ duration: motion.fastMs, fade: true });
+
+const routes = require.context('./app');
+
+export function AppRoot({ runtime }: { runtime: AppRuntime }) {
+  return (
+    <AppProviders runtime={runtime}>
+      <ExpoRoot context={routes} />
+    </AppProviders>
+  );
+}

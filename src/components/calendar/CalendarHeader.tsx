@@ -1,0 +1,98 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { addToDate, type CalendarDate } from '../../domain/calendarDate';
+import type { DateRange } from '../../domain/calendarGrid';
+import { useFormatter } from '../../hooks/useLocale';
+import { useTextScale } from '../../hooks/useTextScale';
+import { useTheme } from '../../hooks/useTheme';
+import { iconSize, MIN_TARGET_SIZE, radius, spacing } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
+import { SpringPressable } from '../SpringPressable';
+import { Text } from '../Text';
+
+/** In a narrower window, the arrows do not fit beside the longest month name. */
+const MIN_WIDTH_FOR_ARROWS = 340;
+
+export type CalendarView = 'days' | 'month' | 'year';
+
+interface ListToggleProps {
+  unit: 'month' | 'year';
+  monthStart: CalendarDate;
+  view: CalendarView;
+  onChangeView: (view: CalendarView) => void;
+}
+
+function ListToggle({ unit, monthStart, view, onChangeView }: ListToggleProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const text = useFormatter().formatDate(monthStart, unit);
+  const isExpanded = view === unit;
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  return (
+    <SpringPressable
+      aria-label={t(`common.calendar.${unit}`, { [unit]: text })}
+      aria-expanded={isExpanded}
+      onPress={() => onChangeView(isExpanded ? 'days' : unit)}
+      style={[styles.toggle, { backgroundColor: colors.containerRaised }]}
+    >
+      <Text variant="calloutStrong" tone={isExpanded ? 'accent' : 'default'} maxScale={1.3}>
+        {text}
+      </Text>
+      <Chevron size={iconSize.sm} color={isExpanded ? colors.accent : colors.foreground} />
+    </SpringPressable>
+  );
+}
+
+interface CalendarHeaderProps extends Omit<ListToggleProps, 'unit'> {
+  range: DateRange;
+  onChangeMonth: (monthStart: CalendarDate) => void;
+}
+
+export function CalendarHeader({ range, onChangeMonth, ...toggleProps }: CalendarHeaderProps) {
+  const { t } = useTranslation();
+  const hasRoomForArrows = useWindowDimensions().width / useTextScale() >= MIN_WIDTH_FOR_ARROWS;
+  const { monthStart, view } = toggleProps;
+  const nextMonthStart = addToDate(monthStart, { months: 1 });
+  return (
+    <View style={styles.header}>
+      <ListToggle unit="month" {...toggleProps} />
+      <ListToggle unit="year" {...toggleProps} />
+      {hasRoomForArrows && view === 'days' && (
+        <View style={styles.arrows}>
+          <IconButton
+            icon={ChevronLeft}
+            variant="plain"
+            label={t('common.calendar.previousMonth')}
+            isDisabled={monthStart <= range.minDate}
+            onPress={() => onChangeMonth(addToDate(monthStart, { months: -1 }))}
+          />
+          <IconButton
+            icon={ChevronRight}
+            variant="plain"
+            label={t('common.calendar.nextMonth')}
+            isDisabled={nextMonthStart > range.maxDate}
+            onPress={() => onChangeMonth(nextMonthStart)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: 6, paddingLeft: spacing.xs },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+    paddingLeft: 14,
+    paddingRight: 10,
+    borderRadius: radius.pill,
+  },
+  arrows: { flexDirection: 'row', marginLeft: 'auto' },
+});

@@ -1,0 +1,4 @@
+/** Listeners and notices that apply on every screen. */
+export function RootOverlays() {
+  return <></>;
+}

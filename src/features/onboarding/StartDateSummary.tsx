@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/Text';
+import { countDaysTogether } from '../../domain/counter';
+import type { CoupleData } from '../../domain/recordData';
+import { useFormatter } from '../../hooks/useLocale';
+import { useStartOfToday } from '../../hooks/useTime';
+
+/** Says what the counter would show for `couple`. */
+export function StartDateSummary({ couple }: { couple: CoupleData }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const count = countDaysTogether(couple, useStartOfToday());
+  return (
+    <Text aria-live="polite" variant="calloutStrong" tone="highlight" align="center" maxScale={1.3}>
+      {t('onboarding.summary', { count, date: formatDate(couple.startDate, 'full') })}
+    </Text>
+  );
+}

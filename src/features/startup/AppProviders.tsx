@@ -1,0 +1,49 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type PropsWithChildren } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ToastProvider } from '../../components/ToastProvider';
+import { RuntimeContext } from '../../context/RuntimeContext';
+import type { AppRuntime } from '../../runtime/appRuntime';
+import { AppearanceProvider } from './AppearanceProvider';
+import { RootErrorBoundary } from './RootErrorBoundary';
+import { StartupErrorScreen } from './StartupErrorScreen';
+import { useStartup } from './useStartup';
+
+function createQueryClient(): QueryClient {
+  // Most tasks are local, and the others must report being offline instead of pausing.
+  const options = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+}
+
+/** Renders `children` once the store is open, inside every context that a screen needs. */
+export function AppProviders({ runtime, children }: PropsWithChildren<{ runtime: AppRuntime }>) {
+  const [queryClient] = useState(createQueryClient);
+  const { state, retryStartup } = useStartup(runtime);
+  if (state.status === 'opening') return null;
+
+  const content =
+    state.status === 'failed' ? (
+      <StartupErrorScreen error={state.error} onRetry={retryStartup} />
+    ) : (
+      children
+    );
+  return (
+    <RuntimeContext value={runtime}>
+      <I18nextProvider i18n={runtime.locale.i18n}>
+        <QueryClientProvider client={queryClient}>
+          <GestureHandlerRootView>
+            <KeyboardProvider preload={false}>
+              <AppearanceProvider>
+                <ToastProvider>
+                  <RootErrorBoundary logger={runtime.services.logger}>{content}</RootErrorBoundary>
+                </ToastProvider>
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </RuntimeContext>
+  );
+}

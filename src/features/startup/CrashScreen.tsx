@@ -1,0 +1,36 @@
+import { reloadAppAsync } from 'expo';
+import Bandage from 'lucide-react-native/icons/bandage';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useRuntime } from '../../hooks/useRuntime';
+
+export function CrashScreen() {
+  const { t } = useTranslation();
+  const { backup } = useRuntime();
+  const restartApp = useAction(() => reloadAppAsync());
+  const shareExport = useAction(() => backup.shareExport());
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={t('startup.crash.restart')} onPress={restartApp.run} />
+          <Button
+            variant="plain"
+            label={t('startup.crash.export')}
+            isLoading={shareExport.isPending}
+            onPress={shareExport.run}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon={Bandage}
+        title={t('startup.crash.title')}
+        message={t('startup.crash.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { Component, type PropsWithChildren } from 'react';
+import type { Logger } from '../../services/Logger';
+import { CrashScreen } from './CrashScreen';
+
+export class RootErrorBoundary extends Component<PropsWithChildren<{ logger: Logger }>> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    this.props.logger.logError('A component threw during rendering', error);
+  }
+
+  override render() {
+    return this.state.hasError ? <CrashScreen /> : this.props.children;
+  }
+}

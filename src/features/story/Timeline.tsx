@@ -1,0 +1,76 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import type { Moment } from '../../domain/records';
+import { buildTimeline, type TimelineItem } from '../../domain/storyTimeline';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { useFormatter } from '../../hooks/useLocale';
+import { spacing } from '../../theme/tokens';
+import { MomentRow, type MomentRowHandlers } from './MomentRow';
+import { TIMELINE_WIDTH, TimelineStrands } from './TimelineStrands';
+
+/** Index 0 is the first year's heading. */
+const FIRST_MOMENT_INDEX = 1;
+
+interface TimelineProps extends MomentRowHandlers {
+  moments: readonly Moment[];
+  /** The list scrolls to it whenever it changes. */
+  savedMoment: Moment | null;
+}
+
+export function Timeline({ moments, savedMoment, ...rowHandlers }: TimelineProps) {
+  const { formatDate } = useFormatter();
+  const contentStyle = useListContentStyle();
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const items = useMemo(() => buildTimeline(moments), [moments]);
+
+  const scrollToMoment = useEffectEvent((momentId: string) => {
+    const index = items.findIndex((item) => item.id === momentId);
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+
+  useEffect(() => {
+    if (savedMoment) scrollToMoment(savedMoment.id);
+  }, [savedMoment]);
+
+  function renderItem({ item, index }: ListRenderItemInfo<TimelineItem>) {
+    return (
+      <View>
+        {index >= FIRST_MOMENT_INDEX && (
+          <TimelineStrands
+            isMirrored={index % 2 === 0}
+            hasTopHalf={index > FIRST_MOMENT_INDEX}
+            hasBottomHalf={index < items.length - 1}
+          />
+        )}
+        {item.type === 'year' ? (
+          <Text role="heading" variant="subheading" tone="muted" style={styles.year}>
+            {formatDate(item.date, 'year')}
+          </Text>
+        ) : (
+          <MomentRow moment={item} {...rowHandlers} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  year: {
+    marginLeft: TIMELINE_WIDTH + spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxs,
+  },
+});

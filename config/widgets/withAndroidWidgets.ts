@@ -1,7 +1,6 @@
 import {
   AndroidConfig,
   withDangerousMod,
-  withPlugins,
   withStringsXml,
   XML,
   type ConfigPlugin,
@@ -92,9 +91,5 @@ export const withAndroidWidgets: ConfigPlugin = (config) => {
   const settings = { fonts: FONT_PATHS, widgets: WIDGET_NAMES.map(buildWidgetConfig) };
   config.plugins = [...(config.plugins ?? []), ['react-native-android-widget', settings]];
   // The mods of `config.plugins` run first, so these can replace the library's output.
-  return withPlugins(config, [
-    withLauncherImageProvider,
-    withPickerTranslations,
-    withDefaultPickerText,
-  ]);
+  return withDefaultPickerText(withPickerTranslations(withLauncherImageProvider(config)));
 };

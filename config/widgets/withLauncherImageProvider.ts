@@ -2,7 +2,6 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
-  withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 import { cp } from 'node:fs/promises';
@@ -64,4 +63,4 @@ const withProviderSource: ConfigPlugin = (config) =>
  * caller. It stays exported, because the library grants the launcher no URI permission.
  */
 export const withLauncherImageProvider: ConfigPlugin = (config) =>
-  withPlugins(config, [withProviderManifest, withProviderSource]);
+  withProviderSource(withProviderManifest(config));

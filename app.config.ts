@@ -67,6 +67,13 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  extra: {
+    firebase: {
+      apiKey: process.env.FIREBASE_API_KEY,
+      appId: process.env.FIREBASE_APP_ID,
+      projectId: process.env.FIREBASE_PROJECT_ID,
+    },
+  },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-background-task',

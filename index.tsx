@@ -1,10 +1,11 @@
 import { registerRootComponent } from 'expo';
+import { registerBackgroundHandlers } from './src/adapters/backgroundHandlers';
 import { createDeviceServices } from './src/adapters/deviceServices';
-import { registerAndroidWidgetHandler } from './src/adapters/widgets/androidWidgetHandler';
+import { createBackendLoader } from './src/api/backendLoader';
 import { AppRoot } from './src/AppRoot';
 import { createAppRuntime } from './src/runtime/appRuntime';
 
-const runtime = createAppRuntime({ ...createDeviceServices(), loadBackend: null });
+const runtime = createAppRuntime({ ...createDeviceServices(), loadBackend: createBackendLoader() });
 
-registerAndroidWidgetHandler(runtime.widgets);
+registerBackgroundHandlers(runtime);
 registerRootComponent(() => <AppRoot runtime={runtime} />);

@@ -8,6 +8,7 @@ import { network } from '../../src/adapters/network';
 import { random } from '../../src/adapters/random';
 import { storage } from '../../src/adapters/storage';
 import type { Services } from '../../src/services/Services';
+import { backgroundScheduler } from './backgroundScheduler';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { keyStore } from './keyStore';
@@ -19,6 +20,7 @@ import { widgets } from './widgets';
 /** Returns the production adapters that work in a browser, and a browser adapter for the rest. */
 export function createBrowserServices(): Omit<Services, 'loadBackend'> {
   return {
+    backgroundScheduler,
     billing: unavailableBilling,
     clipboard,
     clock,

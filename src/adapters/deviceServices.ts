@@ -1,4 +1,5 @@
 import type { Services } from '../services/Services';
+import { backgroundScheduler } from './backgroundScheduler';
 import { unavailableBilling } from './billing';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
@@ -19,6 +20,7 @@ import { widgets } from './widgets/widgets';
 /** Returns the services that iOS and Android provide. */
 export function createDeviceServices(): Omit<Services, 'loadBackend'> {
   return {
+    backgroundScheduler,
     billing: unavailableBilling,
     clipboard,
     clock,

@@ -2,6 +2,7 @@ import type { DateTime } from 'luxon';
 import { parseDate, type CalendarDate } from '../domain/calendarDate';
 import { isCjkLanguage, matchesLanguage, type Language } from '../domain/languages';
 import type { LocalePreferences } from '../services/Localization';
+import { getCityName } from './placeNames';
 
 const MONDAY = 1;
 
@@ -33,6 +34,8 @@ export interface Formatter {
   formatDate: (date: CalendarDate, style: DateStyle) => string;
   /** Formats the wall-clock time of `dateTime` in its own zone. */
   formatTime: (dateTime: DateTime) => string;
+  /** Names an IANA zone by its city. */
+  formatCity: (timeZone: string) => string;
 }
 
 /** Returns the device's regional variant of `language`, without calendar or numeral extensions. */
@@ -65,5 +68,6 @@ export function createFormatter(language: Language, preferences: LocalePreferenc
     formatNumber: (value) => numberFormat.format(value),
     formatDate: (date, style) => parseDate(date).toLocaleString(DATE_STYLES[style], localeOptions),
     formatTime: (dateTime) => dateTime.toLocaleString(timeStyle, localeOptions),
+    formatCity: (timeZone) => getCityName(timeZone, language),
   };
 }

@@ -3,8 +3,13 @@ import type { Unsubscribe } from '../services/Unsubscribe';
 import { memoizeAsync } from '../store/memoizeAsync';
 import { combineUnsubscribes } from '../store/subscriptions';
 import { createSyncClient, type SyncClient } from '../sync/syncClient';
+import { startBackgroundRegistration } from './backgroundRefresh';
 import { createBackup, type Backup } from './backup/backup';
+import { createEventNotifier, type EventNotifier } from './events/eventNotifier';
 import { createKeptFiles } from './media/keptFiles';
+import { startMatchDetection } from './partner/matchDetection';
+import { createPartnerCommands, type PartnerCommands } from './partner/partnerCommands';
+import { createPremium, type Premium } from './premium/premium';
 import { startProfileTimeZoneUpdates } from './profileTimeZone';
 import { createReminders, type Reminders } from './reminders/reminders';
 import { createRuntimeCore, type RuntimeCore } from './runtimeCore';
@@ -12,7 +17,10 @@ import { createWidgetUpdater, type WidgetUpdater } from './widgets/widgetUpdater
 
 export interface AppRuntime extends RuntimeCore {
   sync: SyncClient;
+  premium: Premium;
   reminders: Reminders;
+  partner: PartnerCommands;
+  notifier: EventNotifier;
   widgets: WidgetUpdater;
   backup: Backup;
   /** Opens the store, loads every row and starts the subscribers, once. */
@@ -27,7 +35,10 @@ export function createAppRuntime(services: Services): AppRuntime {
   const core = createRuntimeCore(services);
   const { store, time } = core;
   const sync = createSyncClient(services, store);
+  const premium = createPremium(core, sync.status);
   const reminders = createReminders(core);
+  const partner = createPartnerCommands(core, sync);
+  const notifier = createEventNotifier(core, sync);
   const widgets = createWidgetUpdater(core);
   const keptFiles = createKeptFiles(services);
   const backup = createBackup(core, sync, keptFiles);
@@ -38,11 +49,15 @@ export function createAppRuntime(services: Services): AppRuntime {
     await store.records.loadAllRows();
     await services.files.emptyDirectory('temporary');
     unsubscribes.push(
-      time.startTicking(),
       await sync.startSync(time),
+      time.startTicking(),
       startProfileTimeZoneUpdates(core),
+      premium.startPremium(),
       reminders.startReminders(),
+      notifier.startNotifying(),
+      startMatchDetection(core, sync, notifier),
       widgets.startWidgetUpdates(),
+      startBackgroundRegistration(core),
     );
   });
 
@@ -51,6 +66,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     await services.keyStore.deleteSecret('deviceKey');
     await services.files.emptyDirectory('temporary');
     await store.settings.resetValue();
+    await notifier.clearEvents();
     await reminders.clearNotifications();
     await widgets.refreshWidgets();
   }
@@ -58,7 +74,10 @@ export function createAppRuntime(services: Services): AppRuntime {
   return {
     ...core,
     sync,
+    premium,
     reminders,
+    partner,
+    notifier,
     widgets,
     backup,
     startRuntime,

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { BackendLoader } from './Backend';
+import type { BackgroundScheduler } from './BackgroundScheduler';
 import type { Billing } from './Billing';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
@@ -18,6 +19,7 @@ import type { Widgets } from './Widgets';
 
 /** Every platform and server capability of the app. An entry point supplies the implementations. */
 export interface Services {
+  backgroundScheduler: BackgroundScheduler;
   billing: Billing;
   clipboard: Clipboard;
   clock: Clock;

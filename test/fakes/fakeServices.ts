@@ -1,6 +1,7 @@
 import { unavailableBilling } from '../../src/adapters/billing';
 import type { BackendLoader } from '../../src/services/Backend';
 import type { Services } from '../../src/services/Services';
+import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeClock } from './fakeClock';
 import { createFakeDocumentPicker } from './fakeDocumentPicker';
@@ -23,6 +24,7 @@ export function createFakeServices<Overrides extends Partial<Services>>(
 ) {
   const files = createFakeFileStore();
   return {
+    backgroundScheduler: createFakeBackgroundScheduler(),
     billing: unavailableBilling,
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),

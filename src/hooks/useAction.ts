@@ -9,10 +9,11 @@ interface ActionOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
   /** Returning `undefined` selects the default message for `error`. */
   getErrorMessage?: (error: Error) => string | undefined;
+  /** For an action where every tap counts. By default, a run during a pending one is ignored. */
+  allowsConcurrentRuns?: boolean;
 }
 
 export interface Action<Input> {
-  /** Does nothing while an earlier run is pending. */
   run: (input: Input) => void;
   isPending: boolean;
 }
@@ -20,7 +21,7 @@ export interface Action<Input> {
 /** Wraps a task that the user starts. A failure is logged and shown in a toast. */
 export function useAction<Input = void, Result = unknown>(
   task: (input: Input) => Promise<Result>,
-  { onSuccess, getErrorMessage }: ActionOptions<Input, Result> = {},
+  { onSuccess, getErrorMessage, allowsConcurrentRuns = false }: ActionOptions<Input, Result> = {},
 ): Action<Input> {
   const { t } = useTranslation();
   const { logger } = useRuntime().services;
@@ -42,11 +43,11 @@ export function useAction<Input = void, Result = unknown>(
 
   const run = useCallback(
     (input: Input) => {
-      if (isRunningRef.current) return;
+      if (isRunningRef.current && !allowsConcurrentRuns) return;
       isRunningRef.current = true;
       mutate(input);
     },
-    [mutate],
+    [mutate, allowsConcurrentRuns],
   );
 
   return { run, isPending };

@@ -1,0 +1,10 @@
+import { useRouter, type Href } from 'expo-router';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+
+export function LinkRow({
+  href,
+  ...rowProps
+}: Pick<ListRowProps, 'icon' | 'label' | 'value'> & { href: Href }) {
+  const router = useRouter();
+  return <ListRow onPress={() => router.navigate(href)} {...rowProps} />;
+}

@@ -1,0 +1,1 @@
+export { CountdownScreen as default } from '../../features/countdown/CountdownScreen';

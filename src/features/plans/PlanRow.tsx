@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Emoji } from '../../components/Emoji';
+import { SpringPressable } from '../../components/SpringPressable';
+import { Text } from '../../components/Text';
+import { getCountdownPath } from '../../domain/countdownPath';
+import type { Plan } from '../../domain/records';
+import { useFormatter } from '../../hooks/useLocale';
+import { useIsLargeText } from '../../hooks/useTextScale';
+import { useTheme } from '../../hooks/useTheme';
+import { formatDaysAway } from '../../i18n/targetText';
+import { radius, spacing } from '../../theme/tokens';
+import { PlanDateLine } from './PlanDateLine';
+import { usePlanSummary } from './usePlanSummary';
+
+const EMOJI_TILE_SIZE = 48;
+
+function DaysAwayCount({ daysAway }: { daysAway: number }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  if (daysAway === 0) {
+    return (
+      <Text variant="subheading" tone="highlight">
+        {t('targets.today')}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.count}>
+      <Text variant="title" tone="accent">
+        {formatNumber(daysAway)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {t('targets.dayUnit', { count: daysAway })}
+      </Text>
+    </View>
+  );
+}
+
+/** `children` are controls below the plan's summary. */
+export function PlanRow({ plan, children }: { plan: Plan; children?: ReactNode }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const { daysAway, dateText, accessibilityLabel } = usePlanSummary(plan);
+  const isUpcoming = daysAway >= 0;
+  return (
+    <Card style={styles.card}>
+      <SpringPressable
+        aria-label={accessibilityLabel}
+        style={styles.summary}
+        onPress={() => router.navigate(getCountdownPath(plan.id))}
+      >
+        <View style={[styles.emojiTile, { backgroundColor: colors.control }]}>
+          <Emoji emoji={plan.data.emoji} />
+        </View>
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{plan.data.title}</Text>
+          <PlanDateLine dateText={dateText} isShared={plan.data.shared} />
+          {isUpcoming && isLargeText && (
+            <Text variant="calloutStrong" tone="accent">
+              {formatDaysAway(daysAway, t)}
+            </Text>
+          )}
+        </View>
+        {isUpcoming && !isLargeText && <DaysAwayCount daysAway={daysAway} />}
+      </SpringPressable>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, marginBottom: spacing.md, overflow: 'hidden' },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  emojiTile: {
+    width: EMOJI_TILE_SIZE,
+    height: EMOJI_TILE_SIZE,
+    borderRadius: radius.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { flex: 1, gap: spacing.xxs },
+  count: { alignItems: 'flex-end' },
+});

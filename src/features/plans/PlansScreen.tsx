@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { groupPlans } from '../../domain/planGroups';
+import type { PlanKind } from '../../domain/recordData';
+import { useAreRecordsLoaded, useRecords } from '../../hooks/useAppStore';
+import { useIsPremium } from '../../hooks/usePremium';
+import { useStartOfToday } from '../../hooks/useTime';
+import { EmptyPlans } from './EmptyPlans';
+import { FeaturedPlanCard } from './FeaturedPlanCard';
+import { NewPlanSheet } from './form/NewPlanSheet';
+import { LockedPlans } from './LockedPlans';
+import { PlanList } from './PlanList';
+
+function openPremium(): void {
+  router.navigate('/premium');
+}
+
+export function PlansScreen() {
+  const { t } = useTranslation();
+  const isPremium = useIsPremium();
+  const isLoaded = useAreRecordsLoaded();
+  const plans = useRecords('plan');
+  const startOfToday = useStartOfToday();
+  const groups = useMemo(() => groupPlans(plans, startOfToday), [plans, startOfToday]);
+  const [newPlanKind, setNewPlanKind] = useState<PlanKind | null>(null);
+  const addPlan = isPremium ? setNewPlanKind : openPremium;
+  const isEmpty = isLoaded && plans.length === 0;
+
+  const header = (
+    <ScreenHeader
+      title={t('plans.title')}
+      subtitle={t('plans.subtitle')}
+      trailing={
+        <IconButton
+          icon={Plus}
+          variant="accent"
+          label={t('plans.add')}
+          onPress={() => addPlan('plan')}
+        />
+      }
+    />
+  );
+  const listHeader = (
+    <>
+      {!isPremium && (
+        <Notice
+          icon={Sparkles}
+          tone="warning"
+          message={t('plans.expired.message')}
+          action={{ label: t('plans.expired.action'), onPress: openPremium }}
+        />
+      )}
+      {groups.featured ? (
+        <FeaturedPlanCard plan={groups.featured} />
+      ) : (
+        <EmptyPlans onAdd={addPlan} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      {isEmpty && !isPremium ? (
+        <LockedPlans header={header} />
+      ) : (
+        <Screen header={header} isScrollable={isEmpty}>
+          {isEmpty && <EmptyPlans onAdd={addPlan} />}
+          {plans.length > 0 && <PlanList groups={groups} header={listHeader} />}
+        </Screen>
+      )}
+      {newPlanKind && <NewPlanSheet kind={newPlanKind} onClose={() => setNewPlanKind(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../hooks/useTheme';
+import { iconSize, spacing } from '../../theme/tokens';
+
+export function FeatureLine({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.line}>
+      <Icon size={iconSize.md} color={colors.accent} />
+      <Text variant="callout" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FeaturedCard } from '../../components/FeaturedCard';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+
+interface StatusCardProps {
+  art: ReactNode;
+  title: string;
+  message: string;
+  footnote?: string;
+}
+
+export function StatusCard({ art, title, message, footnote }: StatusCardProps) {
+  return (
+    <View role="status" aria-live="polite" style={styles.section}>
+      <FeaturedCard style={styles.card}>
+        {art}
+        <Text variant="subheading" align="center">
+          {title}
+        </Text>
+        <Text variant="callout" tone="muted" align="center">
+          {message}
+        </Text>
+      </FeaturedCard>
+      {footnote !== undefined && (
+        <Text variant="caption" tone="muted" align="center">
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { flexGrow: 1, gap: spacing.md },
+  card: { alignItems: 'center', gap: spacing.sm },
+});

@@ -3,7 +3,7 @@ import type { Backend } from '../services/Backend';
 import type { Services } from '../services/Services';
 import type { AppStore } from '../store/appStore';
 import type { SerialQueue } from '../store/serialQueue';
-import type { CallQueue } from './callQueue';
+import type { CallQueue } from './calls/callQueue';
 import type { PairCipher } from './encryption';
 import type { SyncStatus } from './syncStatus';
 

@@ -1,8 +1,8 @@
 import type { AppStore } from '../store/appStore';
 import type { Membership, PairingNotice, PairingState } from '../store/pairingState';
 import { isOwnDevice } from '../store/selectors';
-import { isPairDeletion } from './callQueue';
-import { deletePairSecrets } from './pairSecrets';
+import { isPairDeletion } from './calls/callQueue';
+import { deletePairSecrets } from './pairing/pairSecrets';
 import type { SyncContext } from './SyncContext';
 
 export function isMemberOf(store: AppStore, pairId: string): boolean {
@@ -66,6 +66,10 @@ export async function leavePair(
 /** Deletes secrets left by an earlier install, a failed pairing or an interrupted state change. */
 export async function deleteStaleSecrets({ services, store }: SyncContext): Promise<void> {
   const { status } = store.pairing.getState();
-  if (status === 'paired') await services.keyStore.deleteSecret('pairingCode');
-  else if (status !== 'waiting') await deletePairSecrets(services.keyStore);
+  try {
+    if (status === 'paired') await services.keyStore.deleteSecret('pairingCode');
+    else if (status !== 'waiting') await deletePairSecrets(services.keyStore);
+  } catch (error) {
+    services.logger.logError('Failed to delete stale pair secrets', error);
+  }
 }

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { Observable } from '../store/Observable';
 import { combineUnsubscribes, observeInputs } from '../store/subscriptions';
-import { isCallObsolete } from './callDispatcher';
+import { isCallObsolete } from './calls/callDispatcher';
 import type { SyncContext } from './SyncContext';
-import { listQueuedIds } from './uploadQueue';
+import { listQueuedIds } from './session/uploadQueue';
 
 function hasPendingChanges(context: SyncContext): boolean {
   if (!context.store.pairing.getState().membership) return false;

@@ -4,13 +4,13 @@ import type { AppStore } from '../store/appStore';
 import type { Observable } from '../store/Observable';
 import { createSerialQueue } from '../store/serialQueue';
 import { combineUnsubscribes } from '../store/subscriptions';
-import { createCallQueue, type Call } from './callQueue';
+import { createCallQueue, type Call } from './calls/callQueue';
 import { createConnectionManager, type ConnectionManager } from './connectionManager';
 import type { MatchSubject } from './encryption';
 import { startExpirySweep } from './expirySweep';
 import { deleteStaleSecrets } from './membership';
-import { createPairingActions, type PairingActions } from './pairingActions';
-import { loadPairCipher } from './pairSecrets';
+import { createPairingActions, type PairingActions } from './pairing/pairingActions';
+import { loadPairCipher } from './pairing/pairSecrets';
 import { refreshOnlineStatus, startStatusUpdates } from './statusUpdates';
 import type { SyncContext, SyncServices } from './SyncContext';
 import { INITIAL_STATUS, type SyncStatus } from './syncStatus';
@@ -40,9 +40,7 @@ export function createSyncClient(services: SyncServices, store: AppStore): SyncC
 
     async startSync(time) {
       await calls.loadCalls();
-      runPairingChange(() => deleteStaleSecrets(context)).catch((error: unknown) =>
-        services.logger.logError('Failed to delete stale pair secrets', error),
-      );
+      void runPairingChange(() => deleteStaleSecrets(context));
       return combineUnsubscribes([
         startStatusUpdates(context, time),
         startExpirySweep(context, time),

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../domain/durations';
+import { MINUTE_MS } from '../../domain/durations';
 
 /**
  * A listener resumes before the latest stored document, because `syncedAt` is a write's request

@@ -1,8 +1,8 @@
-import type { KeyStore } from '../services/KeyStore';
-import type { Services } from '../services/Services';
-import type { PairCipher } from './encryption';
+import type { KeyStore } from '../../services/KeyStore';
+import type { Services } from '../../services/Services';
+import type { PairCipher } from '../encryption';
 
-// `./encryption` is imported on demand, so that start-up and solo use evaluate no cipher code.
+// `encryption` is imported on demand, so that start-up and solo use evaluate no cipher code.
 
 type SecretServices = Pick<Services, 'keyStore' | 'random'>;
 
@@ -11,7 +11,7 @@ export async function savePairKey(
   { keyStore, random }: SecretServices,
   code: string,
 ): Promise<PairCipher> {
-  const { createPairCipher, derivePairKeyHex } = await import('./encryption');
+  const { createPairCipher, derivePairKeyHex } = await import('../encryption');
   const keyHex = derivePairKeyHex(code);
   await keyStore.setSecret('pairKey', keyHex);
   return createPairCipher(keyHex, random);
@@ -24,7 +24,7 @@ export async function loadPairCipher({
 }: SecretServices): Promise<PairCipher | null> {
   const keyHex = await keyStore.getSecret('pairKey');
   if (keyHex === null) return null;
-  const { createPairCipher } = await import('./encryption');
+  const { createPairCipher } = await import('../encryption');
   return createPairCipher(keyHex, random);
 }
 

@@ -1,10 +1,10 @@
-import { buildMomentData, buildPlanData } from '../../test/builders';
+import { buildMomentData, buildPlanData } from '../../../test/builders';
 import {
   createPairedRuntimes,
   restartDevice,
   waitUntilSynced,
-} from '../../test/fakes/pairedRuntimes';
-import { MAX_RETRY_DELAY_MS } from './backoff';
+} from '../../../test/fakes/pairedRuntimes';
+import { MAX_RETRY_DELAY_MS } from '../backoff';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from './uploader';
 
 beforeEach(() => jest.useFakeTimers());

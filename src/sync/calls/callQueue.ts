@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { pairIdSchema, recordIdSchema } from '../../contract/envelope';
-import { outgoingEventSchema } from '../../contract/events';
-import type { Services } from '../services/Services';
-import type { Unsubscribe } from '../services/Unsubscribe';
-import { createPersistedValue } from '../store/persistedValue';
+import { pairIdSchema, recordIdSchema } from '../../../contract/envelope';
+import { outgoingEventSchema } from '../../../contract/events';
+import type { Services } from '../../services/Services';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import { createPersistedValue } from '../../store/persistedValue';
 
 const callSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('sendEvent'), event: outgoingEventSchema }),

@@ -1,8 +1,8 @@
-import { isRemovable } from '../domain/expiry';
-import { COUPLE_RECORD_ID, isPrivateRecord, type RecordVersion } from '../domain/records';
-import type { AppStore } from '../store/appStore';
-import { isMemberOf } from './membership';
-import type { SyncContext } from './SyncContext';
+import { isRemovable } from '../../domain/expiry';
+import { COUPLE_RECORD_ID, isPrivateRecord, type RecordVersion } from '../../domain/records';
+import type { AppStore } from '../../store/appStore';
+import { isMemberOf } from '../membership';
+import type { SyncContext } from '../SyncContext';
 
 /** A device shares neither a private plan, nor an expired record, nor another device's profile. */
 function isShareable({ services, store }: SyncContext, record: RecordVersion): boolean {

@@ -1,8 +1,8 @@
-import type { PairDocument } from '../services/SyncTransport';
-import type { Unsubscribe } from '../services/Unsubscribe';
-import { endMembership, updateMembership } from './membership';
-import { subscribeWithRetry } from './subscribeWithRetry';
-import type { SessionContext } from './SyncContext';
+import type { PairDocument } from '../../services/SyncTransport';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import { endMembership, updateMembership } from '../membership';
+import { subscribeWithRetry } from '../subscribeWithRetry';
+import type { SessionContext } from '../SyncContext';
 
 /** Only a server snapshot ends a membership here. A permission error alone keeps all state. */
 async function applyPairSnapshot(

@@ -3,11 +3,11 @@ import {
   getNextUpdatedAt,
   isLiveRecord,
   type LiveRecord,
-} from '../domain/records';
-import type { AppStore } from '../store/appStore';
-import { selectCouple } from '../store/selectors';
-import { isMemberOf, updateMembership } from './membership';
-import type { SyncContext } from './SyncContext';
+} from '../../domain/records';
+import type { AppStore } from '../../store/appStore';
+import { selectCouple } from '../../store/selectors';
+import { isMemberOf, updateMembership } from '../membership';
+import type { SyncContext } from '../SyncContext';
 
 export type StartDateSource = 'own' | 'partner';
 

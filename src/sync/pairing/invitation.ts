@@ -1,12 +1,12 @@
-import { createPairingCode, PAIRING_CODE_LENGTH, parsePairingCode } from '../domain/pairingCode';
-import { COUPLE_RECORD_ID } from '../domain/records';
-import type { Backend } from '../services/Backend';
-import type { AppStore } from '../store/appStore';
-import type { PairCipher } from './encryption';
+import { createPairingCode, PAIRING_CODE_LENGTH, parsePairingCode } from '../../domain/pairingCode';
+import { COUPLE_RECORD_ID } from '../../domain/records';
+import type { Backend } from '../../services/Backend';
+import type { AppStore } from '../../store/appStore';
+import type { PairCipher } from '../encryption';
 import { attemptPairing, type PairingOptions, type PairingResult } from './pairingAttempt';
-import type { SyncContext } from './SyncContext';
-import { ACKNOWLEDGEMENT_TIMEOUT_MS } from './uploader';
-import { withTimeout } from './withTimeout';
+import type { SyncContext } from '../SyncContext';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../session/uploader';
+import { withTimeout } from '../withTimeout';
 
 /** A joiner needs these two records even if the creator's device never connects again. */
 async function uploadCoupleAndProfile(

@@ -1,12 +1,12 @@
-import { SECOND_MS } from '../domain/durations';
-import type { RecordVersion } from '../domain/records';
-import type { Unsubscribe } from '../services/Unsubscribe';
-import { combineUnsubscribes } from '../store/subscriptions';
-import { createRetryingTask } from './retryingTask';
-import { splitIntoChunks } from './splitIntoChunks';
-import type { SessionContext } from './SyncContext';
+import { SECOND_MS } from '../../domain/durations';
+import type { RecordVersion } from '../../domain/records';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import { combineUnsubscribes } from '../../store/subscriptions';
+import { createRetryingTask } from '../retryingTask';
+import { splitIntoChunks } from '../splitIntoChunks';
+import type { SessionContext } from '../SyncContext';
 import { acknowledgeRecords, getQueuedRecord, listQueuedIds } from './uploadQueue';
-import { withTimeout } from './withTimeout';
+import { withTimeout } from '../withTimeout';
 
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 20 * SECOND_MS;
 

@@ -1,16 +1,16 @@
-import { ServerError, type ServerErrorCode } from '../../contract/ServerError';
-import type { Backend } from '../services/Backend';
-import { saveOwnProfile } from '../store/coupleActions';
-import type { Membership } from '../store/pairingState';
-import { selectIsPaired, selectOwnProfile } from '../store/selectors';
-import { StorageWriteError } from '../store/storeErrors';
-import { dispatchPairDeletions } from './callDispatcher';
-import type { PairCipher } from './encryption';
-import { deleteStaleSecrets, hasPartnerData, leavePair } from './membership';
+import { ServerError, type ServerErrorCode } from '../../../contract/ServerError';
+import type { Backend } from '../../services/Backend';
+import { saveOwnProfile } from '../../store/coupleActions';
+import type { Membership } from '../../store/pairingState';
+import { selectIsPaired, selectOwnProfile } from '../../store/selectors';
+import { StorageWriteError } from '../../store/storeErrors';
+import { dispatchPairDeletions } from '../calls/callDispatcher';
+import type { PairCipher } from '../encryption';
+import { deleteStaleSecrets, hasPartnerData, leavePair } from '../membership';
 import { savePairKey } from './pairSecrets';
-import { requireBackend } from './requireBackend';
-import type { SyncContext } from './SyncContext';
-import { enqueueAllRecords } from './uploadQueue';
+import { requireBackend } from '../requireBackend';
+import type { SyncContext } from '../SyncContext';
+import { enqueueAllRecords } from '../session/uploadQueue';
 
 export type PairingFailureReason =
   | 'invalidCode'
@@ -88,16 +88,16 @@ async function startMembership(
   }));
 }
 
-/** The steps that creating and joining share. An open invitation is cancelled first. */
+/** The steps that creating and joining share. It cancels an open invitation, and never rejects. */
 export async function attemptPairing(
   context: SyncContext,
   attempt: PairingAttempt,
 ): Promise<PairingResult> {
   const { services, store } = context;
-  const failedPrecondition = await findFailedPrecondition(context, attempt);
-  if (failedPrecondition) return { ok: false, reason: failedPrecondition };
-
   try {
+    const failedPrecondition = await findFailedPrecondition(context, attempt);
+    if (failedPrecondition) return { ok: false, reason: failedPrecondition };
+
     await leavePair(context);
     await dispatchPairDeletions(context);
     if (!selectOwnProfile(store)) {

@@ -1,7 +1,7 @@
-import { isLiveRecord, type Profile, type RecordVersion } from '../domain/records';
-import type { AppStore } from '../store/appStore';
-import { isOwnDevice, selectOwnProfile } from '../store/selectors';
-import { isMemberOf, updateMembership } from './membership';
+import { isLiveRecord, type Profile, type RecordVersion } from '../../domain/records';
+import type { AppStore } from '../../store/appStore';
+import { isOwnDevice, selectOwnProfile } from '../../store/selectors';
+import { isMemberOf, updateMembership } from '../membership';
 
 /** Returns the device that created `record`, which an edit by the partner does not change. */
 function getCreatorDeviceId(record: RecordVersion): string {

@@ -1,7 +1,7 @@
-import { saveOwnProfile } from '../store/coupleActions';
-import { selectIsPaired, selectOwnName } from '../store/selectors';
-import { leavePair } from './membership';
-import type { SyncContext } from './SyncContext';
+import { saveOwnProfile } from '../../store/coupleActions';
+import { selectIsPaired, selectOwnName } from '../../store/selectors';
+import { leavePair } from '../membership';
+import type { SyncContext } from '../SyncContext';
 
 /** `wasPaired` is cleared last, so that pairing still asks first if a crash leaves any row. */
 export async function eraseStory(context: SyncContext): Promise<void> {

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { PairingLayout } from './PairingLayout';
+
+export function FirstSyncProgress() {
+  const { t } = useTranslation();
+  const isOnline = useSyncStatus((status) => status.isOnline);
+  const progress = useSyncStatus((status) => status.downloadProgress);
+  return (
+    <PairingLayout
+      isCentered
+      rings="waiting"
+      headline={t('pairing.firstSync.headline')}
+      message={t(isOnline ? 'pairing.firstSync.message' : 'pairing.firstSync.offlineMessage')}
+    >
+      {progress && (
+        <>
+          <ProgressBar
+            label={t('pairing.firstSync.progressLabel')}
+            progress={progress.storedCount / progress.totalCount}
+          />
+          <Text variant="caption" tone="muted" align="center">
+            {t('pairing.firstSync.progress', {
+              stored: progress.storedCount,
+              total: progress.totalCount,
+            })}
+          </Text>
+        </>
+      )}
+    </PairingLayout>
+  );
+}

@@ -1,0 +1,59 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Entrance } from '../../components/Entrance';
+import { FeaturedCard } from '../../components/FeaturedCard';
+import { playHaptic } from '../../components/haptics';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useLocale';
+import { selectCouple, selectOwnName, selectPartnerName } from '../../store/selectors';
+import { PairingLayout } from './PairingLayout';
+import { useDismissNotice } from './usePairing';
+
+function CoupleCard() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const couple = useAppStore(selectCouple);
+  const ownName = useAppStore(selectOwnName);
+  const partnerName = useAppStore(selectPartnerName);
+  return (
+    <FeaturedCard>
+      <Text variant="heading" align="center">
+        {ownName && partnerName
+          ? t('pairing.success.names', { ownName, partnerName })
+          : t('pairing.success.withoutNames')}
+      </Text>
+      {couple && (
+        <Text variant="callout" tone="muted" align="center">
+          {t('pairing.success.since', { date: formatDate(couple.startDate, 'full') })}
+        </Text>
+      )}
+    </FeaturedCard>
+  );
+}
+
+export function PairingSuccess() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const finishPairing = useDismissNotice(() => router.dismissTo('/partner'));
+
+  useEffect(() => playHaptic('success'), []);
+
+  return (
+    <PairingLayout
+      isCentered
+      rings="joined"
+      headline={t('pairing.success.headline')}
+      message={t('pairing.notices.paired.message')}
+      header={<ScreenHeader navigation="close" onNavigate={finishPairing.run} />}
+      footer={<Button label={t('pairing.success.continue')} onPress={finishPairing.run} />}
+    >
+      <Entrance index={6}>
+        <CoupleCard />
+      </Entrance>
+    </PairingLayout>
+  );
+}

@@ -39,7 +39,8 @@ function renderElement({ tag, attributes, children }: SvgElement, key: number): 
 /** Decorative vector art. It takes no touches and is hidden from screen readers. */
 export const Drawing = memo(function Drawing({ shapes, bounds, width, style }: DrawingProps) {
   const idPrefix = useId();
-  const height = (width * bounds.height) / bounds.width;
+  // A fractional height would leave a translucent row of pixels at the bottom edge.
+  const height = Math.round((width * bounds.height) / bounds.width);
   return (
     <View aria-hidden style={[{ width, height, pointerEvents: 'none' }, style]}>
       <Svg width={width} height={height} viewBox={formatViewBox(bounds)} preserveAspectRatio="none">

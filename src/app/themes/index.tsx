@@ -1,0 +1,1 @@
+export { ThemesScreen as default } from '../../features/themes/ThemesScreen';

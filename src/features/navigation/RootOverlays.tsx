@@ -1,4 +1,10 @@
+import { NotificationTapHandler } from '../reminders/NotificationTapHandler';
+
 /** Listeners and notices that apply on every screen. */
 export function RootOverlays() {
-  return <></>;
+  return (
+    <>
+      <NotificationTapHandler />
+    </>
+  );
 }

@@ -17,6 +17,9 @@ import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { getThemeName } from '../../i18n/themeText';
 import { selectCouple } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
+import { PremiumRow } from '../premium/PremiumRow';
+import { NotificationsDeniedNotice } from '../reminders/NotificationsDeniedNotice';
+import { RemindersRow } from '../reminders/RemindersRow';
 import { AppVersion } from './AppVersion';
 import { CoupleSettings } from './CoupleSettings';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
@@ -32,6 +35,7 @@ export function SettingsScreen() {
       header={<ScreenHeader title={t('settings.title')} navigation="back" />}
       contentStyle={styles.content}
     >
+      <NotificationsDeniedNotice />
       {couple && <CoupleSettings couple={couple} />}
       <ListGroup title={t('settings.groups.device')}>
         <LinkRow
@@ -46,7 +50,9 @@ export function SettingsScreen() {
           value={LANGUAGE_NAMES[language]}
           href="/settings/language"
         />
+        <RemindersRow />
         <LinkRow icon={LayoutGrid} label={t('widgets.gallery.title')} href="/widgets" />
+        <PremiumRow />
       </ListGroup>
       <ListGroup title={t('settings.groups.data')}>
         <LinkRow icon={Download} label={t('settings.export')} href="/export" />

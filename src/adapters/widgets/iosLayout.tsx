@@ -55,6 +55,7 @@ export function renderIosLayout(
   const titleStyle = createStyle(foreground, { size: 15, weight: 'semibold' });
   const accentStyle = createStyle(accent, { size: 14, weight: 'semibold' });
 
+  // The extension applies a Text's modifiers twice, so `style` must not contain padding.
   const renderText = (text: string, style: typeof captionStyle, lineCount = 1) => (
     <Text modifiers={style.concat(lineLimit(lineCount))}>{text}</Text>
   );
@@ -161,14 +162,15 @@ export function renderIosLayout(
     const symbol = message.messageId === 'locked' ? 'lock.fill' : 'heart.fill';
     if (family === 'accessoryInline') return <Text>{message.action}</Text>;
     if (family === 'accessoryCircular') return <Image systemName={symbol} />;
+    const size = isLockScreen || family === 'systemSmall' ? 18 : 26;
     return (
       <VStack alignment="leading" spacing={isLockScreen ? 0 : 4} modifiers={[fillWidth]}>
         <HStack>
           {renderText(message.label, labelStyle.concat(fillWidth))}
-          <Image systemName={symbol} size={14} color={accent} />
+          <Image systemName={symbol} size={size * 0.8} color={accent} />
         </HStack>
         <Spacer minLength={0} />
-        {renderText(message.title, createSerifStyle(foreground, 19, 0.6), isLockScreen ? 1 : 3)}
+        {renderText(message.title, createSerifStyle(foreground, size, 0.6), isLockScreen ? 1 : 3)}
         {renderText(message.action, accentStyle)}
       </VStack>
     );

@@ -19,7 +19,7 @@ interface PinButtonProps {
 function PinButton({ name, requestPin }: PinButtonProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const pin = useAction(requestPin, {
+  const pin = useAction(() => requestPin(name), {
     onSuccess(isSupported) {
       if (!isSupported) showToast(t('widgets.gallery.addUnavailable'), 'error');
     },
@@ -29,7 +29,7 @@ function PinButton({ name, requestPin }: PinButtonProps) {
       icon={Plus}
       variant="accent"
       label={t('widgets.gallery.add', { name: t(`widgets.picker.${name}.name`) })}
-      onPress={() => pin.run(name)}
+      onPress={() => pin.run()}
     />
   );
 }

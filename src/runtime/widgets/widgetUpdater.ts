@@ -43,10 +43,9 @@ export function createWidgetUpdater(core: RuntimeCore): WidgetUpdater {
   let publishedInputs: object | null = null;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function selectInputs(): object {
+  function selectTimeInputs(): object {
     const { now, startOfToday } = time.getState();
-    const isPremium = selectIsPremium(store, now.toMillis());
-    return { ...selectWidgetSources(core), startOfToday, isPremium };
+    return { startOfToday, isPremium: selectIsPremium(store, now.toMillis()) };
   }
 
   async function loadInputs(): Promise<void> {
@@ -57,15 +56,12 @@ export function createWidgetUpdater(core: RuntimeCore): WidgetUpdater {
 
   async function publishTimeline(): Promise<void> {
     await loadInputs();
-    const inputs = selectInputs();
+    const sources = selectWidgetSources(core);
+    const inputs = { ...sources, ...selectTimeInputs() };
     // iOS limits the number of widget reloads that a background app can request per day.
     if (shallow(inputs, publishedInputs)) return;
     const { now } = time.getState();
-    const entries = generateWidgetTimeline(
-      selectWidgetSources(core),
-      now,
-      widgets.timelineDayCount,
-    );
+    const entries = generateWidgetTimeline(sources, now, widgets.timelineDayCount);
     await widgets.updateWidgets(await collectEntries(entries));
     publishedInputs = inputs;
   }
@@ -92,7 +88,10 @@ export function createWidgetUpdater(core: RuntimeCore): WidgetUpdater {
 
     startWidgetUpdates: () =>
       combineUnsubscribes([
-        observeInputs([store, time, locale], selectInputs, scheduleRefresh),
+        // These listeners read no rows, so a save costs the same however many plans exist.
+        store.subscribe(scheduleRefresh),
+        locale.subscribe(scheduleRefresh),
+        observeInputs([time], selectTimeInputs, scheduleRefresh),
         lifecycle.subscribeToForeground(scheduleRefresh),
         () => clearTimeout(debounceTimer),
       ]),

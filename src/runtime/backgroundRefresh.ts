@@ -1,0 +1,48 @@
+import type { Unsubscribe } from '../services/Unsubscribe';
+import { selectIsPaired } from '../store/selectors';
+import { combineUnsubscribes, observeInputs } from '../store/subscriptions';
+import { createRetryingTask } from '../sync/retryingTask';
+import type { SyncClient } from '../sync/syncClient';
+import type { EventNotifier } from './events/eventNotifier';
+import type { Reminders } from './reminders/reminders';
+import type { RuntimeCore } from './runtimeCore';
+import type { WidgetUpdater } from './widgets/widgetUpdater';
+
+interface BackgroundRuntime extends RuntimeCore {
+  startRuntime: () => Promise<void>;
+  sync: SyncClient;
+  notifier: EventNotifier;
+  reminders: Reminders;
+  widgets: WidgetUpdater;
+}
+
+/** Keeps the background task registered exactly while the device is paired. */
+export function startBackgroundRegistration({ services, store }: RuntimeCore): Unsubscribe {
+  const { backgroundScheduler } = services;
+  const task = createRetryingTask(services, 'register the background task', () =>
+    selectIsPaired(store)
+      ? backgroundScheduler.registerTask()
+      : backgroundScheduler.unregisterTask(),
+  );
+  return combineUnsubscribes([
+    task.stop,
+    observeInputs([store.pairing], () => selectIsPaired(store), task.requestRun),
+  ]);
+}
+
+/**
+ * Syncs once, notifies of new events, then refreshes reminders and widgets. Resolves to whether it
+ * succeeded, and never rejects.
+ */
+export async function runBackgroundRefresh(runtime: BackgroundRuntime): Promise<boolean> {
+  try {
+    await runtime.startRuntime();
+    runtime.time.refreshTime();
+    const outcome = await runtime.sync.syncOnce(runtime.notifier.waitUntilNotified);
+    await Promise.all([runtime.reminders.refreshReminders(), runtime.widgets.refreshWidgets()]);
+    return outcome === 'synced' || outcome === 'notPaired';
+  } catch (error) {
+    runtime.services.logger.logError('The background refresh failed', error);
+    return false;
+  }
+}

@@ -1,0 +1,44 @@
+import { createStore } from 'zustand/vanilla';
+import type { PairEvent } from '../../services/PushGateway';
+import type { Services } from '../../services/Services';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { Observable } from '../../store/Observable';
+import { combineUnsubscribes } from '../../store/subscriptions';
+import { restartOnChange } from '../../sync/restartOnChange';
+import { subscribeWithRetry } from '../../sync/subscribeWithRetry';
+import type { PairConnection, SyncStatus } from '../../sync/syncStatus';
+
+type EventSource = Pick<PairConnection, 'pairId' | 'backend'>;
+
+/** The events that the current connection has delivered, or `null` before its first snapshot. */
+export interface EventInbox extends Observable<readonly PairEvent[] | null> {
+  startListening: () => Unsubscribe;
+}
+
+export function createEventInbox(
+  services: Services,
+  syncStatus: Observable<SyncStatus>,
+): EventInbox {
+  const { setState, ...observable } = createStore<readonly PairEvent[] | null>(() => null);
+
+  function selectSource(): EventSource | null {
+    const { connection } = syncStatus.getState();
+    return connection && { pairId: connection.pairId, backend: connection.backend };
+  }
+
+  function listenToSource({ pairId, backend }: EventSource): Unsubscribe {
+    return combineUnsubscribes([
+      subscribeWithRetry<PairEvent[]>(
+        services,
+        (observer) => backend.pushGateway.subscribeToEvents(pairId, observer),
+        (newEvents) => setState((events) => [...(events ?? []), ...newEvents], true),
+      ),
+      () => setState(null, true),
+    ]);
+  }
+
+  return {
+    ...observable,
+    startListening: () => restartOnChange([syncStatus], selectSource, listenToSource),
+  };
+}

@@ -1,3 +1,4 @@
+import { PartnerOverlays } from '../partner/PartnerOverlays';
 import { NotificationTapHandler } from '../reminders/NotificationTapHandler';
 
 /** Listeners and notices that apply on every screen. */
@@ -5,6 +6,7 @@ export function RootOverlays() {
   return (
     <>
       <NotificationTapHandler />
+      <PartnerOverlays />
     </>
   );
 }

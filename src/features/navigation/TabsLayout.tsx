@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBarHeightContext } from '../../context/TabBarHeightContext';
 import { useTheme } from '../../hooks/useTheme';
+import { useUnreadCount } from '../partner/useUnreadCount';
 import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
 
 function buildTabOptions(
@@ -26,6 +27,7 @@ export function TabsLayout() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
   return (
     <TabBarHeightContext value={TAB_BAR_HEIGHT + insets.bottom}>
       <Tabs
@@ -41,7 +43,10 @@ export function TabsLayout() {
           name="plans"
           options={buildTabOptions(t('common.tabs.plans'), CalendarHeart)}
         />
-        <Tabs.Screen name="partner" options={buildTabOptions(t('common.tabs.partner'), Heart)} />
+        <Tabs.Screen
+          name="partner"
+          options={buildTabOptions(t('common.tabs.partner'), Heart, unreadCount)}
+        />
       </Tabs>
     </TabBarHeightContext>
   );

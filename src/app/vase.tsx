@@ -1,0 +1,1 @@
+export { VaseScreen as default } from '../features/partner/flowers/VaseScreen';

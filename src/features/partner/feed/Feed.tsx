@@ -1,0 +1,56 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FeedItem } from '../../../domain/feed';
+import type { Flower } from '../../../domain/records';
+import { spacing } from '../../../theme/tokens';
+import { FlowerNoteSheet } from '../flowers/FlowerNoteSheet';
+import { EmptyFeed } from './EmptyFeed';
+import { FlowerBubble } from './FlowerBubble';
+import { NudgeBubble } from './NudgeBubble';
+import { useFeed } from './useFeed';
+
+interface FeedProps {
+  header: ReactElement;
+  listRef: Ref<FlashListRef<FeedItem>>;
+}
+
+/** The newest item is first, so that it is visible together with `header`. */
+export function Feed({ header, listRef }: FeedProps) {
+  const items = useFeed();
+  const [openFlower, setOpenFlower] = useState<Flower | null>(null);
+
+  function renderBubble({ record, recordIds, isUnsent }: FeedItem) {
+    switch (record.type) {
+      case 'nudge':
+        return <NudgeBubble nudge={record} recordIds={recordIds} isUnsent={isUnsent} />;
+      case 'flower':
+        return <FlowerBubble flower={record} onPress={() => setOpenFlower(record)} />;
+      case 'ephemeral':
+        return null;
+    }
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ record }) => record.type}
+        renderItem={({ item }) => renderBubble(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={EmptyFeed}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {openFlower && <FlowerNoteSheet flower={openFlower} onClose={() => setOpenFlower(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
+});

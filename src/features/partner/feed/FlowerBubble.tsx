@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Bubble } from '../../../components/feed/Bubble';
+import { getAgeStatus, getPendingStatus } from '../../../components/feed/statuses';
+import { FlowerHead } from '../../../components/flowers/FlowerHead';
+import type { Flower } from '../../../domain/records';
+import { useIsOwnDevice, useIsRecordPending } from '../../../hooks/usePartner';
+import { useNow } from '../../../hooks/useTime';
+
+export function FlowerBubble({ flower, onPress }: { flower: Flower; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { from, type, note, sentAt } = flower.data;
+  const ageMs = useNow().toMillis() - sentAt;
+  const isOwn = useIsOwnDevice(from);
+  const isPending = useIsRecordPending(flower.id);
+  return (
+    <Bubble
+      isOwn={isOwn}
+      isAccented={false}
+      leading={<FlowerHead type={type} size={44} />}
+      text={note || t(`partner.flowers.types.${type}`)}
+      status={isPending && isOwn ? getPendingStatus(t) : getAgeStatus(isOwn, ageMs, t)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import type { MoodField } from '../../../domain/moods';
+import { usePartnerName } from '../../../hooks/usePartner';
+import { useIsPremium } from '../../../hooks/usePremium';
+import { useTheme } from '../../../hooks/useTheme';
+import { iconSize, spacing } from '../../../theme/tokens';
+import { MoodBadge } from './MoodBadge';
+import { MoodSheet } from './MoodSheet';
+import { useTodaysMoods } from './useTodaysMoods';
+
+const BADGE_SIZE = 38;
+
+export function MoodTile({ field }: { field: MoodField }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isPremium = useIsPremium();
+  const name = usePartnerName();
+  const { ownValue, partnerValue, isMatch } = useTodaysMoods(field);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = t(`partner.moods.fields.${field}`);
+  const label = t(isMatch ? 'partner.moods.matchLabel' : 'partner.moods.tileLabel', {
+    field: isPremium ? title : t('partner.locked', { feature: title }),
+    name,
+    ownValue: t(`partner.moods.values.${ownValue ?? 'none'}`),
+    partnerValue: t(`partner.moods.values.${partnerValue ?? 'none'}`),
+  });
+  const Icon = isPremium ? ChevronRight : Lock;
+
+  return (
+    <>
+      <Card
+        label={label}
+        isHighlighted={isMatch}
+        onPress={() => (isPremium ? setIsSheetOpen(true) : router.push('/premium'))}
+        style={styles.tile}
+      >
+        <Text variant="label" tone="muted" maxScale={1.5}>
+          {title}
+        </Text>
+        <View style={styles.row}>
+          <View style={styles.badges}>
+            <MoodBadge author="own" value={ownValue} size={BADGE_SIZE} />
+            <MoodBadge author="partner" value={partnerValue} size={BADGE_SIZE} />
+          </View>
+          {isMatch ? (
+            <Text variant="captionStrong" tone="highlight" maxScale={1.5}>
+              {t('partner.moods.match')}
+            </Text>
+          ) : (
+            <Icon
+              size={iconSize.sm}
+              color={isPremium ? colors.mutedForeground : colors.highlight}
+            />
+          )}
+        </View>
+      </Card>
+      {isSheetOpen && <MoodSheet field={field} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: spacing.xs, padding: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  badges: { flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Backend } from '../services/Backend';
 import type { Services } from '../services/Services';
+import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AppStore } from '../store/appStore';
 import type { SerialQueue } from '../store/serialQueue';
 import type { CallQueue } from './calls/callQueue';
@@ -19,6 +20,11 @@ export type SyncServices = Pick<
   | 'random'
   | 'storage'
 >;
+
+/** Notifies its listeners whenever a record may have expired. */
+export interface TimeTicks {
+  subscribe: (listener: () => void) => Unsubscribe;
+}
 
 /** The dependencies that the modules of one sync client share. */
 export interface SyncContext {

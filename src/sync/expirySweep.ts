@@ -2,10 +2,9 @@ import { EXPIRING_RECORD_TYPES, isNoteExpired, isRemovable } from '../domain/exp
 import { isLiveRecord, type RecordVersion } from '../domain/records';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AppStore } from '../store/appStore';
-import type { Observable } from '../store/Observable';
 import { combineUnsubscribes } from '../store/subscriptions';
 import { createRetryingTask } from './retryingTask';
-import type { SyncContext } from './SyncContext';
+import type { SyncContext, TimeTicks } from './SyncContext';
 
 /** A note that expired in this device's queue. It stays, so that the user can send it again. */
 export function isUnsentNote(store: AppStore, record: RecordVersion, nowMs: number): boolean {
@@ -44,7 +43,7 @@ async function removeExpiredRecords(context: SyncContext): Promise<void> {
 }
 
 /** Removes expired rows and this uid's documents for them, now and at each change of `time`. */
-export function startExpirySweep(context: SyncContext, time: Observable<unknown>): Unsubscribe {
+export function startExpirySweep(context: SyncContext, time: TimeTicks): Unsubscribe {
   const task = createRetryingTask(context.services, 'remove expired records', () =>
     removeExpiredRecords(context),
   );

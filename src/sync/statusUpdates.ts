@@ -1,8 +1,7 @@
 import type { Unsubscribe } from '../services/Unsubscribe';
-import type { Observable } from '../store/Observable';
 import { combineUnsubscribes, observeInputs } from '../store/subscriptions';
 import { isCallObsolete } from './calls/callDispatcher';
-import type { SyncContext } from './SyncContext';
+import type { SyncContext, TimeTicks } from './SyncContext';
 import { listQueuedIds } from './session/uploadQueue';
 
 function hasPendingChanges(context: SyncContext): boolean {
@@ -25,7 +24,7 @@ export async function refreshOnlineStatus({ services, status }: SyncContext): Pr
 }
 
 /** Keeps `isOnline` and `hasPendingChanges` current. A queued note stops counting at its expiry. */
-export function startStatusUpdates(context: SyncContext, time: Observable<unknown>): Unsubscribe {
+export function startStatusUpdates(context: SyncContext, time: TimeTicks): Unsubscribe {
   const { services, store, status, calls } = context;
   void refreshOnlineStatus(context);
 

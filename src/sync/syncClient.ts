@@ -12,7 +12,7 @@ import { deleteStaleSecrets } from './membership';
 import { createPairingActions, type PairingActions } from './pairing/pairingActions';
 import { loadPairCipher } from './pairing/pairSecrets';
 import { refreshOnlineStatus, startStatusUpdates } from './statusUpdates';
-import type { SyncContext, SyncServices } from './SyncContext';
+import type { SyncContext, SyncServices, TimeTicks } from './SyncContext';
 import { INITIAL_STATUS, type SyncStatus } from './syncStatus';
 
 /** Keeps `store` equal to the partner's. Without a pair it never calls `loadBackend`. */
@@ -20,7 +20,7 @@ export interface SyncClient extends Pick<ConnectionManager, 'syncOnce'> {
   status: Observable<SyncStatus>;
   pairing: PairingActions;
   /** Call it once all rows are loaded. Expiry is checked at each change of `time`. */
-  startSync: (time: Observable<unknown>) => Promise<Unsubscribe>;
+  startSync: (time: TimeTicks) => Promise<Unsubscribe>;
   /** Resolves once `call` is persisted. Does nothing without a pair. Save an event's record first. */
   enqueueCall: (call: Exclude<Call, { name: 'deleteRecord' | 'deletePair' }>) => Promise<void>;
   /** Returns `null` without a pair. */

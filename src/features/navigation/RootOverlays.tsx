@@ -1,3 +1,4 @@
+import { PairingOverlay } from '../pairing/PairingOverlay';
 import { PartnerOverlays } from '../partner/PartnerOverlays';
 import { NotificationTapHandler } from '../reminders/NotificationTapHandler';
 
@@ -6,6 +7,7 @@ export function RootOverlays() {
   return (
     <>
       <NotificationTapHandler />
+      <PairingOverlay />
       <PartnerOverlays />
     </>
   );

@@ -17,6 +17,7 @@ import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { getThemeName } from '../../i18n/themeText';
 import { selectCouple } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
+import { UnpairRow } from '../pairing/UnpairRow';
 import { PremiumRow } from '../premium/PremiumRow';
 import { NotificationsDeniedNotice } from '../reminders/NotificationsDeniedNotice';
 import { RemindersRow } from '../reminders/RemindersRow';
@@ -61,6 +62,7 @@ export function SettingsScreen() {
         <LinkRow icon={FileText} label={t('legal.terms.title')} href="/terms" />
       </ListGroup>
       <ListGroup>
+        <UnpairRow />
         <DeleteAllDataRow />
       </ListGroup>
       <AppVersion />

@@ -1,0 +1,49 @@
+import type { RecordVersion } from '../../src/domain/records';
+import { createAppStore } from '../../src/store/appStore';
+import { createSyncClient } from '../../src/sync/syncClient';
+import type { FakeServer } from '../fakes/fakeBackend';
+import { createFakeRandom } from '../fakes/fakeRandom';
+import { createFakeServices } from '../fakes/fakeServices';
+import { createCrashingStorage } from './crashingStorage';
+
+export type SimulatedDevice = Awaited<ReturnType<typeof startSimulatedDevice>>;
+
+/** A real store and sync client, in a process that can crash and start again. */
+export async function startSimulatedDevice(server: FakeServer, seed: string) {
+  const services = createFakeServices({
+    random: createFakeRandom(seed),
+    loadBackend: async () => backend,
+  });
+  const backend = server.createBackend(services.network);
+  const storedVersions: RecordVersion[] = [];
+
+  async function startProcess() {
+    const storage = createCrashingStorage(services.storage, storedVersions);
+    const store = createAppStore({ ...services, storage });
+    const sync = createSyncClient({ ...services, storage }, store);
+    await store.openStore();
+    await store.records.loadAllRows();
+    const stopSync = await sync.startSync({ subscribe: services.clock.subscribeToChanges });
+    return { storage, store, sync, stopSync };
+  }
+
+  const device = {
+    services,
+    backend,
+    /** Every record version that has reached this device's storage. */
+    storedVersions,
+    /** The titles of the saves that resolved, which is when a screen confirms them. */
+    confirmedTitles: [] as string[],
+    /** The ids of the plans that the user has tried to delete or switch. */
+    retiredIds: new Set<string>(),
+    process: await startProcess(),
+
+    async restartProcess() {
+      device.process.storage.crashNow();
+      device.process.stopSync();
+      Object.values(backend.transport.channels).forEach((channel) => channel.dropMessages());
+      device.process = await startProcess();
+    },
+  };
+  return device;
+}

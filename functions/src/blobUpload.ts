@@ -7,7 +7,7 @@ import { getBlobCollection } from './documents';
 import { getClaimedPairReference, runMemberTransaction } from './membership';
 
 /** Longer than the function's timeout, so that only an abandoned upload expires. */
-export const UPLOAD_TTL_MS = 10 * 60 * 1000;
+const UPLOAD_TTL_MS = 10 * 60 * 1000;
 
 /** `blobRef` is the hash of the bytes, so a retry resumes or returns the same blob. */
 export async function putBlob(context: CallContext, { base64, ttlMs }: CallableRequest<'putBlob'>) {

@@ -30,11 +30,12 @@ export const recordPayloadSchema = z
     /** `null` in a tombstone. */
     data: z.record(z.string(), z.unknown()).nullable(),
   })
-  .refine(
-    ({ type, data }) =>
-      data === null || !isRecordType(type) || recordDataSchemas[type].safeParse(data).success,
-    'data does not match the schema of its type',
-  );
+  .superRefine(({ type, data }, context) => {
+    if (data === null || !isRecordType(type)) return;
+    const issue = recordDataSchemas[type].safeParse(data).error?.issues[0];
+    if (issue)
+      context.addIssue({ code: 'custom', message: issue.message, path: ['data', ...issue.path] });
+  });
 
 export const recordVersionSchema = recordPayloadSchema.safeExtend({
   id: recordIdSchema,

@@ -13,9 +13,12 @@ import { writeExport } from './writeExport';
 export interface Backup {
   /** Writes an export and passes it to the share sheet. */
   shareExport: (onProgress?: ProgressListener) => Promise<void>;
-  /** Checks the whole file and writes nothing. Rejects with an `ImportError` that names the cause. */
+  /**
+   * Checks the whole file and writes nothing. The result omits media that this device holds.
+   * Rejects with an `ImportError` that names the cause.
+   */
   openFile: (pickedFile: PickedFile, onProgress: ProgressListener) => Promise<ExportFile>;
-  previewImport: (file: ExportFile, exporter: Exporter) => Promise<ImportPreview>;
+  previewImport: (file: ExportFile, exporter: Exporter) => ImportPreview;
   applyImport: (
     file: ExportFile,
     exporter: Exporter,
@@ -44,7 +47,9 @@ export function createBackup(
       await store.records.loadAllRows();
       const readRange = (offset: number, length: number) =>
         files.readFileRange(uri, offset, length);
-      return openExportFile({ byteCount, readRange }, onProgress);
+      const { data, media } = await openExportFile({ byteCount, readRange }, onProgress);
+      const keptIds = new Set(await keptFiles.listKeptIds());
+      return { data, media: media.filter(({ recordId }) => !keptIds.has(recordId)) };
     },
 
     previewImport: (file, exporter) => previewImport(context, file, exporter),

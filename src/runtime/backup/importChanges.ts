@@ -34,13 +34,8 @@ export function listChangedRecords(
 }
 
 /** Only its keeper holds a kept file, so the partner's export adds none. */
-export async function listMissingMedia(
-  { keptFiles }: BackupContext,
-  file: ExportFile,
-  exporter: Exporter,
-): Promise<ExportedMedia[]> {
-  const keptIds = new Set(await keptFiles.listKeptIds());
-  return file.media.filter(({ recordId }) => exporter === 'self' && !keptIds.has(recordId));
+export function listImportableMedia(file: ExportFile, exporter: Exporter): ExportedMedia[] {
+  return exporter === 'self' ? file.media : [];
 }
 
 /** Every step only adds, so running it again completes an import that was interrupted. */
@@ -51,7 +46,7 @@ export async function applyImport(
   onProgress: ProgressListener,
 ): Promise<void> {
   const { store, keptFiles } = context;
-  const missingMedia = await listMissingMedia(context, file, exporter);
+  const media = listImportableMedia(file, exporter);
   const records = listImportableRecords(file, exporter);
   // The couple is written last, because its existence marks onboarding as complete.
   const batches = [
@@ -61,10 +56,10 @@ export async function applyImport(
     ),
     records.filter(({ id }) => id === COUPLE_RECORD_ID),
   ];
-  const stepCount = missingMedia.length + batches.length;
+  const stepCount = media.length + batches.length;
 
   await adoptIdentity(context, file.data, exporter);
-  for (const [index, { recordId, readBytes }] of missingMedia.entries()) {
+  for (const [index, { recordId, readBytes }] of media.entries()) {
     await keptFiles.saveKeptFile(recordId, await readBytes());
     onProgress((index + 1) / stepCount);
   }
@@ -75,6 +70,6 @@ export async function applyImport(
         isPending: !isPrivateRecord(record),
       })),
     }));
-    onProgress((missingMedia.length + index + 1) / stepCount);
+    onProgress((media.length + index + 1) / stepCount);
   }
 }

@@ -4,7 +4,7 @@ import { isLiveRecord, type RecordVersion } from '../../domain/records';
 import { selectCouple } from '../../store/selectors';
 import type { BackupContext } from './BackupContext';
 import { involvesOtherPartner, type Exporter } from './exporterIdentity';
-import { listChangedRecords, listMissingMedia } from './importChanges';
+import { listChangedRecords, listImportableMedia } from './importChanges';
 import type { ExportFile } from './openExportFile';
 
 export const COUNTED_RECORD_TYPES = [
@@ -43,16 +43,16 @@ function findStartDate(records: readonly RecordVersion[]): CalendarDate | null {
   return records.find((record) => isLiveRecord(record, 'couple'))?.data.startDate ?? null;
 }
 
-export async function previewImport(
+export function previewImport(
   context: BackupContext,
   file: ExportFile,
   exporter: Exporter,
-): Promise<ImportPreview> {
+): ImportPreview {
   const changedRecords = listChangedRecords(context, file, exporter);
-  const missingMedia = await listMissingMedia(context, file, exporter);
+  const media = listImportableMedia(file, exporter);
   const changedIds = new Set([
     ...changedRecords.map(({ id }) => id),
-    ...missingMedia.map(({ recordId }) => recordId),
+    ...media.map(({ recordId }) => recordId),
   ]);
   return {
     hasChanges: changedIds.size > 0,

@@ -14,12 +14,14 @@ export interface DevControls {
 }
 
 export function createDevControls(runtime: AppRuntime, settings: DevSettingsStore): DevControls {
+  const { store, services } = runtime;
   return {
     settings,
     advanceClock: (durationMs) =>
       settings.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs })),
-    addSampleData: (options) => addSampleData(runtime, options),
-    addGeneratedRecords: (recordCount, seed) => addGeneratedRecords(runtime, recordCount, seed),
+    addSampleData: (options) => addSampleData(store, services, options),
+    addGeneratedRecords: (recordCount, seed) =>
+      addGeneratedRecords(store, services, recordCount, seed),
     purchasePremium: () => runtime.premium.purchasePlan('lifetime'),
 
     resetDevice() {

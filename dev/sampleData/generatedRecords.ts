@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../src/domain/durations';
 import { FLOWER_TYPES, recordDataSchemas, type RecordData } from '../../src/domain/recordData';
 import type { RecordVersion } from '../../src/domain/records';
-import type { RuntimeCore } from '../../src/runtime/runtimeCore';
+import type { AppStore, StoreServices } from '../../src/store/appStore';
 import { createId } from '../../src/store/createId';
 
 /** A type is repeated in proportion to its share of the records. */
@@ -23,13 +23,14 @@ function createIntegerGenerator(seed: number): (limit: number) => number {
 
 /** Saves `recordCount` pending records in one write. `seed` determines their content. */
 export function addGeneratedRecords(
-  { store, services }: Pick<RuntimeCore, 'store' | 'services'>,
+  store: AppStore,
+  { clock, random }: StoreServices,
   recordCount: number,
   seed = 1,
 ): Promise<void> {
   const generateInteger = createIntegerGenerator(seed);
   const deviceId = store.getDeviceId();
-  const nowMs = services.clock.getNowMs();
+  const nowMs = clock.getNowMs();
 
   function pickItem<Item>(items: readonly Item[]): Item {
     return items[generateInteger(items.length)] as Item;
@@ -54,7 +55,7 @@ export function addGeneratedRecords(
   function generateRecord(): RecordVersion {
     const type = pickItem(TYPES);
     const data = recordDataSchemas[type].parse(generateDataByType()[type]);
-    return { id: createId(services.random), type, deviceId, updatedAt: nowMs, data };
+    return { id: createId(random), type, deviceId, updatedAt: nowMs, data };
   }
 
   return store.records.applyChanges(() => ({

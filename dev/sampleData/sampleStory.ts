@@ -1,4 +1,5 @@
-import type { AppRuntime } from '../../src/runtime/appRuntime';
+import { DateTime } from 'luxon';
+import type { AppStore, StoreServices } from '../../src/store/appStore';
 import { completeOnboarding, type Names } from '../../src/store/coupleActions';
 
 const DAYS_TOGETHER = 982;
@@ -31,10 +32,13 @@ export interface SampleOptions {
 }
 
 /** Saves the story of Mia and Ren, with dates relative to today. */
-export async function addSampleData(runtime: AppRuntime, options: SampleOptions): Promise<void> {
-  const { store, time, services } = runtime;
-  const { startOfToday } = time.getState();
-  const timeZone = services.clock.getTimeZone();
+export async function addSampleData(
+  store: AppStore,
+  { clock }: StoreServices,
+  options: SampleOptions,
+): Promise<void> {
+  const timeZone = clock.getTimeZone();
+  const startOfToday = DateTime.fromMillis(clock.getNowMs(), { zone: timeZone }).startOf('day');
   const deviceId = store.getDeviceId();
   const {
     data,

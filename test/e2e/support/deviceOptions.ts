@@ -1,7 +1,9 @@
 import type { BrowserContextOptions, ViewportSize } from '@playwright/test';
-import { DEV_SETTINGS_KEY, type DevSettings } from '../../../dev/controls/devSettings';
+import type { DevSettings } from '../../../dev/controls/devSettings';
 import type { SampleOptions } from '../../../dev/sampleData/sampleStory';
 import type { Language } from '../../../src/domain/languages';
+
+export const DEFAULT_TIME_ZONE = 'Europe/Berlin';
 
 /** The sample story began on 2 May 2024 when it is added at this time. */
 export const DESIGN_TIME = '2027-01-09T09:41:00+01:00';
@@ -13,6 +15,7 @@ export interface DeviceOptions
     Partial<Pick<DevSettings, 'billingScenario' | 'storeAccountId' | 'fontScale'>> {
   /** The number of generated records to add. */
   recordCount?: number;
+  recordSeed?: number;
   /** Buys the lifetime plan from the fake store, which the server verifies. */
   isPremium?: boolean;
   /** Any theme but 0 needs Premium. */
@@ -29,24 +32,15 @@ export interface DeviceOptions
   reducedMotion?: boolean;
 }
 
-export function buildContextOptions(origin: string, options: DeviceOptions): BrowserContextOptions {
-  const devSettings: Partial<DevSettings> = {
-    clockOffsetMs: options.startTime ? Date.parse(options.startTime) - Date.now() : 0,
-    billingScenario: options.billingScenario,
-    storeAccountId: options.storeAccountId,
-    fontScale: options.fontScale,
-  };
-  const localStorage = [{ name: DEV_SETTINGS_KEY, value: JSON.stringify(devSettings) }];
+export function buildContextOptions(options: DeviceOptions): BrowserContextOptions {
   return {
-    baseURL: origin,
     viewport: options.viewport ?? { width: 390, height: 844 },
     deviceScaleFactor: options.pixelRatio ?? 1,
     isMobile: true,
     hasTouch: true,
     locale: options.locale ?? 'en-GB',
-    timezoneId: options.timeZone ?? 'Europe/Berlin',
+    timezoneId: options.timeZone ?? DEFAULT_TIME_ZONE,
     reducedMotion: options.reducedMotion ? 'reduce' : 'no-preference',
     permissions: ['clipboard-read', 'clipboard-write'],
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
   };
 }

@@ -1,30 +1,10 @@
 import { expect } from '@playwright/test';
 import { COUPLE_RECORD_ID } from '../../../src/domain/records';
 import type { Device } from './device';
-import type { DeviceOptions } from './deviceOptions';
 
-/** Runs in the page. */
-async function seedStore(options: DeviceOptions): Promise<void> {
-  const { data, names, startDate, recordCount, isPremium, themeId, language } = options;
-  const { controls, runtime } = window.twoglow;
-  if (data) await controls.addSampleData({ data, names, startDate });
-  if (recordCount) await controls.addGeneratedRecords(recordCount);
-  if (isPremium) await controls.purchasePremium();
-  if (themeId) await runtime.store.updateSettings({ themeId });
-  if (language) await runtime.store.updateSettings({ language });
-  if (isPremium && !runtime.store.premium.getState().own) {
-    throw new Error('isPremium is true, but the server did not verify the purchase');
-  }
-}
-
-/** Stores what `options` describes in a first launch, then cold-starts the app at `options.path`. */
-export async function setUpDevice(device: Device, options: DeviceOptions): Promise<void> {
-  const { data, recordCount, isPremium, themeId, language, path = '/' } = options;
-  if (data || recordCount || isPremium || themeId || language) {
-    await device.restartApp('/');
-    await device.page.evaluate(seedStore, options);
-  }
-  await device.restartApp(path);
+export async function purchasePremium({ page }: Device): Promise<void> {
+  await page.evaluate(() => window.twoglow.controls.purchasePremium());
+  await page.waitForFunction(() => window.twoglow.runtime.store.premium.getState().own);
 }
 
 export function readStartDate({ page }: Device): Promise<string | undefined> {

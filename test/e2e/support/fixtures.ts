@@ -2,7 +2,8 @@ import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { WEB_BUILD_DIRECTORY } from '../../../dev/scripts/paths';
 import { createDevice, type Device } from './device';
 import { buildContextOptions, type DeviceOptions } from './deviceOptions';
-import { pairDevices, readStartDate, setUpDevice } from './deviceSetup';
+import { pairDevices, purchasePremium, readStartDate } from './deviceSetup';
+import { buildInitialStorage } from './initialStorage';
 import { startStaticServer } from './staticServer';
 
 const PARTNER_NAMES = { ownName: 'Ren', partnerName: '' };
@@ -34,11 +35,17 @@ export const test = base.extend<TestFixtures, { appOrigin: string }>({
 
     await provide(async (overrides) => {
       const options = { ...defaultDeviceOptions, ...overrides };
-      const context = await browser.newContext(buildContextOptions(appOrigin, options));
+      const localStorage = await buildInitialStorage(options);
+      const context = await browser.newContext({
+        ...buildContextOptions(options),
+        baseURL: appOrigin,
+        storageState: { cookies: [], origins: [{ origin: appOrigin, localStorage }] },
+      });
       contexts.push(context);
       const device = createDevice(await context.newPage());
       device.page.on('pageerror', (error) => uncaughtErrors.push(error.stack || error.message));
-      await setUpDevice(device, options);
+      await device.restartApp(options.path ?? '/');
+      if (options.isPremium) await purchasePremium(device);
       return device;
     });
 

@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import plist from '@expo/plist';
+import { expect, test } from '@playwright/test';
+import { NATIVE_PROJECT_DIRECTORY } from '../../dev/scripts/paths';
+
+const ALLOWED_USAGE_DESCRIPTIONS = [
+  'NSCameraUsageDescription',
+  // expo-dev-client adds it, and a build phase that removes it from release builds.
+  'NSLocalNetworkUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+function readPlist(fileName: string) {
+  const filePath = path.join(NATIVE_PROJECT_DIRECTORY, 'ios/Twoglow', fileName);
+  return plist.parse(readFileSync(filePath, 'utf8'));
+}
+
+test('Info.plist has exactly the allowed usage descriptions', () => {
+  const keys = Object.keys(readPlist('Info.plist'));
+
+  const usageKeys = keys.filter((key) => key.endsWith('UsageDescription'));
+
+  expect(usageKeys.sort()).toEqual(ALLOWED_USAGE_DESCRIPTIONS);
+});
+
+test('the background modes are those of the scheduled task', () => {
+  expect(readPlist('Info.plist').UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+});
+
+test('the privacy manifest declares no tracking', () => {
+  expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
+    NSPrivacyTracking: false,
+    NSPrivacyTrackingDomains: [],
+  });
+});
+
+for (const category of ['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults']) {
+  test(`the privacy manifest gives a reason for the ${category} API`, () => {
+    expect(readPlist('PrivacyInfo.xcprivacy').NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      NSPrivacyAccessedAPITypeReasons: expect.arrayContaining([expect.any(String)]),
+    });
+  });
+}

@@ -1,15 +1,17 @@
 import type { ParticleId, Theme } from '../themeTypes';
 import { drawBalloon } from './elements/balloon';
+import { drawEnvelope } from './elements/envelope';
 import { drawGlow } from './glow';
 import { createFadeGradient, createVerticalGradient } from './gradients';
-import { drawHeart } from './heart';
-import { traceCircle, traceRect, traceSparkle, traceSpokes } from './paths';
+import { traceCircle, traceSparkle, traceSpokes } from './paths';
 import { fillPath, strokePath, type Shape } from './shapes';
 import type { SpriteMotion } from './sprites';
 
 export interface ParticleStyle {
   count: number;
   sizeRange: [min: number, max: number];
+  /** Narrows the default range, to keep clear of a scene's moon and decoration. */
+  yRange?: [top: number, bottom: number];
   motion: SpriteMotion;
   /** `color` alternates between the theme's two accents. */
   drawParticle: (color: string, theme: Theme) => Shape[];
@@ -18,13 +20,15 @@ export interface ParticleStyle {
 export const PARTICLE_STYLES: Record<ParticleId, ParticleStyle> = {
   balloons: {
     count: 4,
-    sizeRange: [18, 32],
+    sizeRange: [16, 28],
+    yRange: [196, 280],
     motion: { durationMs: 34_000, travelY: -90, swayX: 5, swayDegrees: 3 },
     drawParticle: (color) => drawBalloon(color, '#FFF6E8'),
   },
   birds: {
-    count: 6,
+    count: 5,
     sizeRange: [13, 22],
+    yRange: [186, 284],
     motion: { durationMs: 20_000, travelX: 60, travelY: -26, swayDegrees: 12 },
     drawParticle: (_, { colors }) => [
       fillPath('M-11-2Q-4-7 0 0Q4-7 11-3Q4-3.5 0 3Q-4-3.5-11-2Z', colors.mutedForeground, 0.65),
@@ -69,11 +73,7 @@ export const PARTICLE_STYLES: Record<ParticleId, ParticleStyle> = {
     count: 6,
     sizeRange: [17, 27],
     motion: { durationMs: 19_000, travelY: -100, swayX: 10, swayDegrees: 24 },
-    drawParticle: (_, { colors }) => [
-      fillPath(traceRect(-10, -7, 20, 14), '#FFFDF7'),
-      strokePath('M-10-7H10V7H-10ZL0 1.5L10-7', '#C4A583', 0.9),
-      drawHeart(0, 1.5, 6, colors.accent),
-    ],
+    drawParticle: (_, { colors }) => drawEnvelope(colors.accent),
   },
   fireflies: {
     count: 16,
@@ -145,8 +145,9 @@ export const PARTICLE_STYLES: Record<ParticleId, ParticleStyle> = {
     ],
   },
   stars: {
-    count: 10,
-    sizeRange: [9, 19],
+    count: 7,
+    sizeRange: [8, 17],
+    yRange: [182, 296],
     motion: { durationMs: 6000, endScale: 0.4 },
     drawParticle: (_, { colors }) => [
       drawGlow(0, 0, 12, colors.accentSecondary, 0.3),

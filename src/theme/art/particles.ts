@@ -7,8 +7,7 @@ import { RING_RADIUS } from './ring';
 import { RING_CENTER, SCENE_WIDTH } from './sceneLayout';
 import type { Sprite } from './sprites';
 
-const TOP_Y = 116;
-const BOTTOM_Y = 352;
+const DEFAULT_Y_RANGE = [116, 332] as const;
 /** The minimum distance from a sprite's centre to the ring and to the scene's edge. */
 const MARGIN = 17;
 
@@ -27,12 +26,13 @@ const CELEBRATION_STYLE: ParticleStyle = {
 
 /** Distributes sprites from top to bottom, alternately left and right of the ring. */
 function scatterSprites(
-  { count, sizeRange, motion, drawParticle }: ParticleStyle,
+  { count, sizeRange, yRange, motion, drawParticle }: ParticleStyle,
   theme: Theme,
 ): Sprite[] {
   const getRandom = createSeededRandom(theme.id + motion.durationMs);
   const { accent, accentSecondary } = theme.colors;
-  return listSteps(TOP_Y, BOTTOM_Y, count).map((y, index) => {
+  const [topY, bottomY] = yRange ?? DEFAULT_Y_RANGE;
+  return listSteps(topY, bottomY, count).map((y, index) => {
     const ringHalfWidth = Math.sqrt((RING_RADIUS + MARGIN) ** 2 - (y - RING_CENTER.y) ** 2);
     const edgeDistance = getRandom(MARGIN, RING_CENTER.x - ringHalfWidth);
     return {

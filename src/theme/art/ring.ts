@@ -30,8 +30,10 @@ export const RING_BOUNDS: Bounds = {
 };
 
 /** A whole number, so that each strand meets its own start when the ring is full. */
-const WAVE_COUNT = 5;
-const WAVE_AMPLITUDE = 3.4;
+const WAVE_COUNT = 3;
+/** The first strand is nearly circular, so that the ring does not look like a polygon. */
+const FIRST_STRAND_AMPLITUDE = 1.6;
+const SECOND_STRAND_AMPLITUDE = -5;
 const DEGREES_PER_SEGMENT = 2;
 const GLOW_STROKE_WIDTHS = [30, 25, 20, 16, 12];
 /** From the halo's inner edge to its outer edge. */
@@ -82,8 +84,8 @@ export function drawRing(
     ...GLOW_STROKE_WIDTHS.map((width) =>
       strokePath(centerLine, glowColor, width, isDark ? 0.035 : 0.11),
     ),
-    strokePath(traceStrand(endAngle, -WAVE_AMPLITUDE), colors.accentSecondary, 3),
-    strokePath(traceStrand(endAngle, WAVE_AMPLITUDE), colors.accent, 3.6),
+    strokePath(traceStrand(endAngle, SECOND_STRAND_AMPLITUDE), colors.accentSecondary, 2.6),
+    strokePath(traceStrand(endAngle, FIRST_STRAND_AMPLITUDE), colors.accent, 4),
     transformShapes({ x, y }, [
       drawGlow(0, 0, 32, glowColor, 0.8),
       { path: HEART_PATH, fill: '#FFFFFF', stroke: colors.accent, strokeWidth: isDark ? 1 : 2 },

@@ -1,5 +1,5 @@
 import { createVerticalGradient } from '../gradients';
-import { formatPath, listSteps, tracePolyline } from '../paths';
+import { listSteps, tracePolyline } from '../paths';
 import { SCENE_BOTTOM_Y, SCENE_WIDTH } from '../sceneLayout';
 import { fillPath, transformShapes, type Point, type Shape, type Transform } from '../shapes';
 
@@ -87,31 +87,4 @@ export function drawDune(
       createVerticalGradient(0, 84, shadowColor, baseColor),
     ),
   ]);
-}
-
-/** Traces crop rows that converge on `vanishingX` at `horizonY`. */
-export function traceFieldRows(vanishingX: number, horizonY: number, rowWidth: number): string {
-  return listSteps(-12, 12, 25)
-    .map((row) => {
-      const [left, right] = [row - rowWidth / 2, row + rowWidth / 2];
-      return (
-        formatPath`M${vanishingX + left * 20} ${horizonY}H${vanishingX + right * 20}` +
-        formatPath`L${vanishingX + right * 130} ${SCENE_BOTTOM_Y}H${vanishingX + left * 130}Z`
-      );
-    })
-    .join('');
-}
-
-/** Lists the plants on the rows of `traceFieldRows`. `spacing` is the distance between rows there. */
-export function listFieldPlants(
-  vanishingX: number,
-  horizonY: number,
-): { x: number; y: number; spacing: number }[] {
-  return listSteps(0.1, 0.85, 13).flatMap((step) => {
-    const spacing = 20 + 110 * step ** 2;
-    const y = horizonY + (SCENE_BOTTOM_Y - horizonY) * step ** 2;
-    return listSteps(-12, 12, 25)
-      .map((row) => ({ x: vanishingX + row * spacing, y, spacing }))
-      .filter(({ x }) => x > -20 && x < SCENE_WIDTH + 20);
-  });
 }

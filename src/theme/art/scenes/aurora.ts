@@ -11,33 +11,32 @@ import { drawPineForest, tracePine } from '../elements/trees';
 import { drawWater } from '../elements/water';
 import { drawFlatGlow } from '../glow';
 import { createFadeGradient, createVerticalGradient } from '../gradients';
-import { listSteps, traceCircle, tracePolyline, traceRect } from '../paths';
+import { traceCircle, traceRect } from '../paths';
 import type { SceneDefinition } from '../SceneDefinition';
-import { fillPath, strokePath, transformShapes, type Point, type Shape } from '../shapes';
+import { fillPath, strokePath, transformShapes, type GradientStop, type Shape } from '../shapes';
 
 const MOUNTAIN_COLORS = { rock: '#1B4A58', base: '#1B5A5C', snow: '#A8DCD6', shadow: '#06182C' };
 const SHORE = [414, 416, 418, 416, 412];
 
-/** Stacks translucent bands on one lower edge, so that the light fades upwards in rays. */
-function drawCurtain(
-  contour: Contour,
-  height: number,
-  lowerColor: string,
-  upperColor: string,
-): Shape[] {
-  const lowerEdge = listContourPoints(contour, 80);
-  return listSteps(0.06, 1, 14).map((level) => {
-    const upperEdge = lowerEdge.map(([x, y]): Point => {
-      const rayLength = 1 + 0.16 * Math.sin(x / 3.1 + level * 3) + 0.22 * Math.sin(x / 17);
-      return [x + level * 12, y - height * level ** 1.5 * rayLength];
-    });
-    const softEdge = lowerEdge.map(([x, y]): Point => [x, y + level * 9]).reverse();
-    const outline = tracePolyline([
-      [-20, getContourY(contour, 0) - height * level],
-      ...upperEdge,
-      ...softEdge,
-    ]);
-    return fillPath(outline, level > 0.75 ? upperColor : lowerColor, 0.045);
+/** Draws overlapping columns of light that rise from `contour`. */
+function drawCurtain(contour: Contour, height: number, color: string): Shape[] {
+  return listContourPoints(contour, 44).map(([x, y]) => {
+    const length = height * (1 + 0.2 * Math.sin(x / 4.3) + 0.25 * Math.sin(x / 23));
+    const stops: GradientStop[] = [
+      [0, color, 0],
+      [0.14, color, 1],
+      [0.45, '#3FC8C8', 0.45],
+      [0.75, '#A47CFF', 0.25],
+      [1, '#A47CFF', 0],
+    ];
+    const slope = (getContourY(contour, x + 5) - getContourY(contour, x - 5)) / 10;
+    const column = fillPath(
+      traceRect(-14, -length, 28, length),
+      { type: 'linear', start: [0, 0], end: [0, -length], stops },
+      0.17 + 0.06 * Math.sin(x / 7),
+    );
+    // The shear aligns the column's lower edge with the contour.
+    return { matrix: [1, slope, -0.12, 1, x, y], children: [column] };
   });
 }
 
@@ -67,8 +66,8 @@ export const aurora: SceneDefinition = {
   skyColors: ['#0C2F3A', '#12585A', '#2A9478'],
   drawLandscape: () => [
     ...drawStars(),
-    ...drawCurtain([226, 186, 132, 138, 146, 122, 150], 84, '#3DF5A6', '#B48CFF'),
-    ...drawCurtain([300, 330, 372, 376, 350, 300, 256], 62, '#5CE8C8', '#C79BFF'),
+    ...drawCurtain([236, 200, 156, 150, 164, 176, 150], 92, '#3DF5A6'),
+    ...drawCurtain([318, 350, 386, 392, 372, 326, 280], 66, '#5CF0B8'),
     drawMountain({ x: 190, y: 372, scale: 0.6 }, MOUNTAIN_COLORS),
     drawMountain({ x: 344, y: 326, scale: 0.9 }, MOUNTAIN_COLORS),
     drawMountain({ x: 62, y: 330 }, MOUNTAIN_COLORS),

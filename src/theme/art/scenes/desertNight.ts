@@ -72,6 +72,7 @@ export const desertNight: SceneDefinition = {
       createVerticalGradient(348, 425, '#54253A', '#7E3840'),
     ),
     strokePath('M20 362H66M19 374H52M12 394H88', '#B85A4A', 0.8, 0.4),
+    drawGround([416, 416], '#A44E46', '#7A3638'),
     drawDune({ x: 280, y: 404, scale: 0.8 }, '#C9663F', '#7A3638', '#6A2F3C'),
     drawCactusSilhouette({ x: 228, y: 420, scale: 0.26 }, '#4A2434'),
     drawDune({ x: 90, y: 420 }, '#A04C36', '#45222E', '#47213A'),

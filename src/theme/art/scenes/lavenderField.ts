@@ -1,9 +1,10 @@
 import { drawFarmhouse } from '../elements/buildings';
+import { drawCropRows } from '../elements/cropRows';
 import { traceLeaf } from '../elements/plants';
 import { drawCloud, drawSun } from '../elements/sky';
-import { drawGround, listFieldPlants } from '../elements/terrain';
+import { drawGround } from '../elements/terrain';
 import { traceCypress } from '../elements/trees';
-import { createLinearGradient, createVerticalGradient } from '../gradients';
+import { createLinearGradient } from '../gradients';
 import { getPolarPoint, listSteps, traceEllipse, tracePolyline } from '../paths';
 import type { SceneDefinition } from '../SceneDefinition';
 import { fillPath, strokePath, transformShapes, type Shape, type Transform } from '../shapes';
@@ -49,20 +50,6 @@ function drawLavenderBush(transform: Transform): Shape {
   ]);
 }
 
-function drawLavenderRows(): Shape[] {
-  const plants = listFieldPlants(170, 404);
-  const traceMounds = (radius: number, lift: number) =>
-    plants
-      .map(({ x, y, spacing }) =>
-        traceEllipse(x, y - spacing * lift, spacing * radius, spacing * radius * 0.5),
-      )
-      .join('');
-  return [
-    fillPath(traceMounds(0.4, 0), createVerticalGradient(400, 470, '#B79CE6', '#9470D6')),
-    fillPath(traceMounds(0.24, 0.09), createVerticalGradient(400, 470, '#CDB8F2', '#B99BEE')),
-  ];
-}
-
 export const lavenderField: SceneDefinition = {
   skyColors: ['#F3E6FA', '#FCE2EE', '#FFEBD9'],
   drawLandscape: () => [
@@ -76,7 +63,7 @@ export const lavenderField: SceneDefinition = {
       '#6C9075',
     ),
     drawGround([402, 402], '#C8CFAE', '#DCE0BC'),
-    ...drawLavenderRows(),
+    ...drawCropRows(170, 404, ['#B79CE6', '#9470D6'], ['#CDB8F2', '#B99BEE']),
     drawGround([500, 496, 486, 464, 450, 448], '#B1C78F', '#DDE3C8'),
     transformShapes({ x: 312, y: 456, scale: 1.22 }, drawBeehive()),
     drawLavenderBush({ x: 370, y: 468, scale: 1.15 }),

@@ -21,7 +21,6 @@ const RENAMED_ZONES: readonly (readonly string[])[] = [
 /** An instant as another zone's clocks show it. */
 export interface RemoteTime {
   dateTime: DateTime;
-  city: string;
   /** Positive when the other zone is ahead. */
   offsetMinutes: number;
 }
@@ -48,5 +47,5 @@ export function getRemoteTime(localTime: DateTime, timeZone: string): RemoteTime
   if (zone === null) return null;
   const dateTime = localTime.setZone(zone);
   const offsetMinutes = dateTime.offset - localTime.offset;
-  return offsetMinutes === 0 ? null : { dateTime, city: getTimeZoneCity(timeZone), offsetMinutes };
+  return offsetMinutes === 0 ? null : { dateTime, offsetMinutes };
 }

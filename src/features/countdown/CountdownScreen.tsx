@@ -14,6 +14,7 @@ import { useIsPremium } from '../../hooks/usePremium';
 import { useTarget } from '../../hooks/useTarget';
 import { selectCouple } from '../../store/selectors';
 import { EditPlanSheet } from '../plans/form/EditPlanSheet';
+import { CountdownEffects } from './CountdownEffects';
 import { CountdownFacts } from './CountdownFacts';
 import { CountdownHero } from './CountdownHero';
 import { DeletePlanSheet } from './DeletePlanSheet';
@@ -57,6 +58,7 @@ function CountdownDetails({ initialId }: { initialId: string }) {
   return (
     <Screen
       header={<ScreenHeader navigation="back" trailing={planButtons} />}
+      background={<CountdownEffects target={target} />}
       footer={!isPlan && <Button icon={Share} label={t('countdown.share')} onPress={openShare} />}
     >
       <CountdownHero target={target} couple={couple} />

@@ -1,4 +1,4 @@
-import type { DateTime } from 'luxon';
+import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -20,6 +20,7 @@ export function PlanCountdown({ plan }: { plan: Plan }) {
   const now = useNow();
   const localTime = getPlanTime(plan, now);
   const remoteTime = getRemoteTime(localTime, plan.data.tz);
+  const createdDate = getLocalDate(DateTime.fromMillis(plan.data.createdAt, { zone: now.zone }));
   const remainingTime = getRemainingTime(localTime, now);
 
   function formatWeekdayTime(dateTime: DateTime): string {
@@ -46,9 +47,10 @@ export function PlanCountdown({ plan }: { plan: Plan }) {
           }}
         />
       ) : (
-        <Text variant="bodyStrong" align="right" maxScale={1.5}>
-          {formatWeekdayTime(localTime)}
-        </Text>
+        <ArcLabels
+          start={{ title: formatDate(createdDate, 'dayMonth'), caption: t('plans.arcStart') }}
+          end={{ title: formatWeekdayTime(localTime), caption: t('plans.arcEnd') }}
+        />
       )}
     </View>
   );

@@ -69,6 +69,6 @@ export function PlanList({ groups, header }: { groups: PlanGroups; header: React
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, marginBottom: spacing.xl },
+  header: { gap: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.lg },
   label: { marginBottom: spacing.sm },
 });

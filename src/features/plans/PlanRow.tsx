@@ -74,13 +74,13 @@ export function PlanRow({ plan, children }: { plan: Plan; children?: ReactNode }
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, marginBottom: spacing.md, overflow: 'hidden' },
+  card: { padding: 0, marginBottom: spacing.sm, overflow: 'hidden' },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: 10,
   },
   emojiTile: {
     width: EMOJI_TILE_SIZE,

@@ -12,18 +12,18 @@ import { spacing } from '../../theme/tokens';
 import { OFFERING_CARD_HEIGHT } from './OfferingCard';
 import { PurchaseForm } from './PurchaseForm';
 
-export function Offerings() {
+export function Offerings({ hasExpired }: { hasExpired: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { premium } = useRuntime();
-  // Trial eligibility changes with a purchase, so no result outlives the screen.
+  // Trial eligibility depends on earlier purchases, so no result is reused.
   const {
     data: offerings,
     isError,
     isFetching,
     refetch,
   } = useQuery({
-    queryKey: ['offerings'],
+    queryKey: ['offerings', hasExpired],
     queryFn: premium.listOfferings,
     gcTime: 0,
     retry: false,

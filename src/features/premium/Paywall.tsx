@@ -21,7 +21,7 @@ export function Paywall({ hasExpired }: { hasExpired: boolean }) {
         <Notice icon={CircleAlert} tone="danger" message={t('premium.purchase.unverified')} />
       )}
       <View style={styles.fill}>
-        <Offerings />
+        <Offerings hasExpired={hasExpired} />
         <Text variant="caption" tone="muted" align="center" style={styles.footnote}>
           {t('premium.terms.free')}
         </Text>

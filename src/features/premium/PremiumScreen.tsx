@@ -5,6 +5,7 @@ import { Bouquet } from '../../components/flowers/Bouquet';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { FLOWER_TYPES } from '../../domain/recordData';
+import { spacing } from '../../theme/tokens';
 import { ActivePremium } from './ActivePremium';
 import { FeatureGrid } from './FeatureGrid';
 import { Paywall } from './Paywall';
@@ -13,7 +14,8 @@ import { RestoreButton } from './RestoreButton';
 import { usePremiumStatus } from './usePremiumStatus';
 
 const FLOWERS = FLOWER_TYPES.map((type) => ({ id: type, type }));
-const BOUQUET_SIZE_PER_WINDOW_HEIGHT = 0.165;
+/** Fractions of the window height. The smaller one keeps the offers and their terms in view. */
+const BOUQUET_SIZES = { small: 0.175, large: 0.24 };
 
 export function PremiumScreen() {
   const { t } = useTranslation();
@@ -24,7 +26,10 @@ export function PremiumScreen() {
   return (
     <Screen header={<ScreenHeader navigation="close" trailing={<RestoreButton />} />}>
       <View style={styles.hero}>
-        <Bouquet flowers={FLOWERS} size={height * BOUQUET_SIZE_PER_WINDOW_HEIGHT} />
+        <Bouquet
+          flowers={FLOWERS}
+          size={height * (isForSale ? BOUQUET_SIZES.small : BOUQUET_SIZES.large)}
+        />
         <AccentHeadline
           text={t(`premium.headline.${isActive ? status : 'offer'}`)}
           align="center"
@@ -39,5 +44,5 @@ export function PremiumScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center' },
+  hero: { alignItems: 'center', gap: spacing.sm },
 });

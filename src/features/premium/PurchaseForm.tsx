@@ -36,7 +36,8 @@ function usePurchaseText({ plan, priceText: price, trialDayCount }: Offering) {
 export function PurchaseForm({ offerings, initialOffering }: PurchaseFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const [selected, setSelected] = useState(initialOffering);
+  const [selectedPlan, setSelectedPlan] = useState(initialOffering.plan);
+  const selected = offerings.find(({ plan }) => plan === selectedPlan) ?? initialOffering;
   const { label, terms } = usePurchaseText(selected);
   const purchase = useAction(useRuntime().premium.purchasePlan, {
     onSuccess(outcome) {
@@ -54,7 +55,7 @@ export function PurchaseForm({ offerings, initialOffering }: PurchaseFormProps) 
             key={offering.plan}
             offering={offering}
             isSelected={offering.plan === selected.plan}
-            onPress={() => setSelected(offering)}
+            onPress={() => setSelectedPlan(offering.plan)}
           />
         ))}
       </View>

@@ -20,6 +20,7 @@ export interface TimeZonePickerProps {
 
 /** Renders nothing for a zone that is newer than the device's time-zone data. */
 function CityRow({ option, value, onChange }: TimeZonePickerProps & { option: CityOption }) {
+  const { t } = useTranslation();
   const { formatCity, formatTime } = useFormatter();
   const now = useNow();
   const timeZone = findSupportedTimeZone(option.timeZone);
@@ -27,8 +28,10 @@ function CityRow({ option, value, onChange }: TimeZonePickerProps & { option: Ci
   return (
     <ChoiceRow
       label={option.city}
-      description={option.country}
-      value={formatTime(now.setZone(timeZone))}
+      description={t('plans.zonePicker.details', {
+        country: option.country,
+        time: formatTime(now.setZone(timeZone)),
+      })}
       isSelected={option.city === formatCity(value) && timeZone === findSupportedTimeZone(value)}
       onPress={() => onChange(timeZone)}
     />

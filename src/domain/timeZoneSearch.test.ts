@@ -1,0 +1,40 @@
+import { getPlaceNames } from '../i18n/placeNames';
+import { listCityOptions, listDefaultOptions, searchCityOptions } from './timeZoneSearch';
+
+const englishOptions = listCityOptions(getPlaceNames('en'));
+
+it.each([
+  [' TOKYO ', 'Asia/Tokyo'],
+  ['osaka', 'Asia/Tokyo'],
+  ['japan', 'Asia/Tokyo'],
+  ['São Paulo', 'America/Sao_Paulo'],
+  ['lodz', 'Europe/Warsaw'],
+  ['port au prince', 'America/Port-au-Prince'],
+])('finds "%s" in %s', (query, expected) => {
+  expect(searchCityOptions(englishOptions, query)[0]?.timeZone).toBe(expected);
+});
+
+it.each([
+  ['ja', '東京'],
+  ['ko', '도쿄'],
+  ['ru', 'япония'],
+  ['ru', 'Tokyo'],
+] as const)('finds Tokyo in language %s by "%s"', (language, query) => {
+  const options = listCityOptions(getPlaceNames(language));
+
+  expect(searchCityOptions(options, query)[0]?.timeZone).toBe('Asia/Tokyo');
+});
+
+it('lists a city once when tzdb has two spellings of it', () => {
+  expect(searchCityOptions(englishOptions, 'new york')).toHaveLength(1);
+});
+
+it('finds nothing for an unknown name', () => {
+  expect(searchCityOptions(englishOptions, 'Atlantis')).toEqual([]);
+});
+
+it('lists the preferred zones once, before the alphabetical rest', () => {
+  const options = listDefaultOptions(englishOptions, ['Asia/Tokyo', 'Asia/Calcutta', 'Asia/Tokyo']);
+
+  expect(options.slice(0, 3).map(({ city }) => city)).toEqual(['Tokyo', 'Kolkata', 'Abidjan']);
+});

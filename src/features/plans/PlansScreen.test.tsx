@@ -1,0 +1,104 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { buildPlanData } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakes/fakeServices';
+import { grantPremium } from '../../../test/fakes/premiumGrant';
+import { renderApp } from '../../../test/renderApp';
+import { startOnboardedRuntime } from '../../../test/startRuntime';
+import { MINUTE_MS } from '../../domain/durations';
+
+async function renderPlans({
+  isPremium = true,
+  planFields = null as object | null,
+  services = createFakeServices(),
+} = {}) {
+  const device = await startOnboardedRuntime(services);
+  if (isPremium) await grantPremium(device.store);
+  if (planFields) await device.store.createRecord('plan', buildPlanData(planFields));
+  return { ...device, view: await renderApp(device.runtime, '/plans') };
+}
+
+async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function fillForm(title: string) {
+  await pressControl('button', 'Add a plan');
+  await userEvent.paste(await screen.findByLabelText('Title'), title);
+}
+
+it('leads a free user from the lock to Premium', async () => {
+  const { view } = await renderPlans({ isPremium: false });
+
+  await pressControl('button', 'Unlock with Premium');
+
+  expect(view.getPathname()).toBe('/premium');
+});
+
+it('leads to Premium when a free user with plans adds another', async () => {
+  const { view } = await renderPlans({ isPremium: false, planFields: {} });
+
+  await pressControl('button', 'Add a plan');
+
+  expect(view.getPathname()).toBe('/premium');
+});
+
+it('counts down each minute', async () => {
+  const { services } = await renderPlans({ planFields: { at: '2027-01-09T12:45:00+01:00' } });
+
+  await act(async () => services.clock.advanceTime(MINUTE_MS));
+
+  expect(screen.getByText('44')).toBeOnTheScreen();
+});
+
+it('adds a past plan to Our Story', async () => {
+  const { store } = await renderPlans({ planFields: { at: '2026-12-24T19:00:00+01:00' } });
+  await pressControl('button', 'Past plans (1)');
+  await pressControl('button', 'Add to Our Story');
+
+  await pressControl('button', /^(Save|Add)/);
+
+  expect(await screen.findByText('In Our Story')).toBeOnTheScreen();
+  expect(store.records.listRecords('moment')).toMatchObject([
+    { data: { title: 'Concert night', date: '2026-12-24', emoji: '🎻' } },
+  ]);
+});
+
+describe('form', () => {
+  it('names an invalid field and keeps its text', async () => {
+    const title = 'a'.repeat(61);
+    await renderPlans();
+    await fillForm(title);
+
+    await pressControl('button', 'Start the countdown');
+
+    expect(await screen.findByText('Title can have up to 60 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
+  });
+
+  it('keeps its text after a failed save', async () => {
+    const { services } = await renderPlans();
+    await fillForm('Picnic');
+    services.storage.isFull = true;
+
+    await pressControl('button', 'Start the countdown');
+
+    expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Picnic');
+  });
+
+  it('saves 12:01 AM of the 12-hour picker as 00:01', async () => {
+    const services = createFakeServices();
+    services.localization.setPreferences({ uses24HourClock: false });
+    const { store } = await renderPlans({ services });
+    await fillForm('Picnic');
+    await pressControl('button', /^Time/);
+    await pressControl('radio', 'AM');
+    await pressControl('radio', '12');
+    await pressControl('button', 'One minute later');
+    await pressControl('button', 'Done');
+
+    await pressControl('button', 'Start the countdown');
+
+    expect(store.records.listRecords('plan')[0]?.data.at).toBe('2027-01-16T00:01:00+01:00');
+  });
+});

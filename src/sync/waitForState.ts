@@ -1,20 +1,25 @@
 import type { Unsubscribe } from '../services/Unsubscribe';
-import type { Observable } from '../store/Observable';
 import { withTimeout } from './withTimeout';
+
+interface StateSource<State> {
+  getState: () => State;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
 
 /** Resolves with the first state that satisfies `predicate`. Rejects like `withTimeout`. */
 export function waitForState<State>(
-  observable: Pick<Observable<State>, 'getState' | 'subscribe'>,
+  source: StateSource<State>,
   predicate: (state: State) => boolean,
   timeoutMs: number,
 ): Promise<State> {
   let unsubscribe: Unsubscribe | undefined;
   const matchingState = new Promise<State>((resolve) => {
-    function checkState(state: State): void {
+    function checkState(): void {
+      const state = source.getState();
       if (predicate(state)) resolve(state);
     }
-    unsubscribe = observable.subscribe(checkState);
-    checkState(observable.getState());
+    unsubscribe = source.subscribe(checkState);
+    checkState();
   });
   return withTimeout(matchingState, timeoutMs).finally(unsubscribe);
 }

@@ -77,7 +77,7 @@ async function dispatchCall(context: SyncContext, queuedCall: QueuedCall): Promi
   await calls.removeCalls((entry) => entry === queuedCall);
 }
 
-/** Precedes creating or joining a pair, so that a uid is never a member of two. */
+/** Precedes creating or joining a pair, so that the former partner is unpaired first. */
 export async function dispatchPairDeletions(context: SyncContext): Promise<void> {
   await context.calls.loadCalls();
   for (const queuedCall of context.calls.listCalls().filter(isPairDeletion)) {

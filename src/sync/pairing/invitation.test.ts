@@ -24,6 +24,7 @@ describe('createInvitation', () => {
     const { creator, code, joinPair } = await startInvitation();
 
     await creator.runtime.sync.pairing.createInvitation();
+    await waitUntilSynced(creator);
 
     expect(await joinPair(code)).toEqual({ ok: false, reason: 'codeNotFound' });
   });
@@ -96,8 +97,18 @@ describe('joinPair', () => {
     await openInvitation(joiner);
 
     await joinPair(code);
+    await waitUntilSynced(joiner);
 
     expect(server.database.pairs.size).toBe(1);
+  });
+
+  it("keeps the joiner's own invitation after a mistyped code", async () => {
+    const { joiner, code, joinPair } = await startInvitation();
+    const ownCode = await openInvitation(joiner);
+
+    await joinPair([...code].reverse().join(''));
+
+    expect(await joiner.runtime.sync.pairing.getInvitationCode()).toBe(ownCode);
   });
 
   it('fails with "invalidCode" for incomplete input', async () => {
@@ -143,7 +154,7 @@ describe('joinPair', () => {
 
   it('keeps no key after a failure', async () => {
     const { joiner, code, joinPair } = await startInvitation();
-    joiner.backend.session.failureCode = 'not-found';
+    joiner.services.storage.isFull = true;
 
     await joinPair(code);
 

@@ -26,16 +26,14 @@ export function createInvitation(
   context: SyncContext,
   options: PairingOptions,
 ): Promise<PairingResult> {
-  const { keyStore, random } = context.services;
-  const code = createPairingCode(random.getRandomBytes(PAIRING_CODE_LENGTH));
+  const code = createPairingCode(context.services.random.getRandomBytes(PAIRING_CODE_LENGTH));
   return attemptPairing(context, {
     ...options,
     code,
     async requestAdmission(backend, cipher) {
       const { uid, inviteExpiresAt } = await backend.pairingApi.createPair(cipher.pairId);
       await uploadCoupleAndProfile(context.store, backend, cipher);
-      await keyStore.setSecret('pairingCode', code);
-      return { uid, inviteExpiresAt };
+      return { pairId: cipher.pairId, uid, inviteExpiresAt };
     },
   });
 }
@@ -55,7 +53,7 @@ export async function acceptInvitation(
     code,
     async requestAdmission(backend, cipher) {
       const { uid } = await backend.pairingApi.joinPair(cipher.pairId);
-      return { uid, inviteExpiresAt: null };
+      return { pairId: cipher.pairId, uid, inviteExpiresAt: null };
     },
   });
 }

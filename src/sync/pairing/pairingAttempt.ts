@@ -7,7 +7,7 @@ import { StorageWriteError } from '../../store/storeErrors';
 import { dispatchPairDeletions } from '../calls/callDispatcher';
 import type { PairCipher } from '../encryption';
 import { deleteStaleSecrets, hasPartnerData, leavePair } from '../membership';
-import { savePairKey } from './pairSecrets';
+import { derivePairCipher, savePairKey } from './pairSecrets';
 import { requireBackend } from '../requireBackend';
 import type { SyncContext } from '../SyncContext';
 import { enqueueAllRecords } from '../session/uploadQueue';
@@ -35,7 +35,7 @@ export interface PairingOptions {
 }
 
 /** The server's confirmation of a new member. `inviteExpiresAt` is `null` for the joiner. */
-type Admission = Pick<Membership, 'uid' | 'inviteExpiresAt'>;
+type Admission = Pick<Membership, 'pairId' | 'uid' | 'inviteExpiresAt'>;
 
 interface PairingAttempt extends PairingOptions {
   code: string;
@@ -64,13 +64,15 @@ async function findFailedPrecondition(
   return (await services.network.isOnline()) ? null : 'offline';
 }
 
-/** The rows are queued first. One write then starts the membership with an empty cursor. */
+/** The last write starts the membership. After a crash before it, the device is simply unpaired. */
 async function startMembership(
   context: SyncContext,
-  pairId: string,
+  code: string,
   admission: Admission,
 ): Promise<void> {
   const isJoiner = admission.inviteExpiresAt === null;
+  await savePairKey(context.services.keyStore, code);
+  if (!isJoiner) await context.services.keyStore.setSecret('pairingCode', code);
   await enqueueAllRecords(context);
   await context.store.pairing.updateValue((state) => ({
     ...state,
@@ -79,7 +81,6 @@ async function startMembership(
     notice: null,
     membership: {
       ...admission,
-      pairId,
       partnerUid: null,
       cursor: [],
       isStartDateUndecided: isJoiner,
@@ -88,7 +89,7 @@ async function startMembership(
   }));
 }
 
-/** The steps that creating and joining share. It cancels an open invitation, and never rejects. */
+/** The steps that creating and joining share. It never rejects. */
 export async function attemptPairing(
   context: SyncContext,
   attempt: PairingAttempt,
@@ -98,14 +99,15 @@ export async function attemptPairing(
     const failedPrecondition = await findFailedPrecondition(context, attempt);
     if (failedPrecondition) return { ok: false, reason: failedPrecondition };
 
-    await leavePair(context);
     await dispatchPairDeletions(context);
     if (!selectOwnProfile(store)) {
       await saveOwnProfile(store, { timeZone: services.clock.getTimeZone() });
     }
-    const cipher = await savePairKey(services, attempt.code);
+    const cipher = await derivePairCipher(attempt.code, services.random);
     const admission = await attempt.requestAdmission(await requireBackend(services), cipher);
-    await startMembership(context, cipher.pairId, admission);
+    // An open invitation ends only now, so that a mistyped code does not cancel it.
+    await leavePair(context);
+    await startMembership(context, attempt.code, admission);
     return { ok: true };
   } catch (error) {
     const reason = getFailureReason(error);

@@ -38,6 +38,18 @@ it("takes partnerDeviceId from the partner's profile", async () => {
   expect(partnerDeviceId).toBe(second.runtime.store.getDeviceId());
 });
 
+it("ignores its own profile among the partner's documents", async () => {
+  const { first, second } = await createPairedRuntimes();
+  const { store } = first.runtime;
+  const { sentEnvelopes } = first.backend.transport;
+  const ownProfile = sentEnvelopes.find(({ id }) => id === store.getDeviceId())!;
+
+  await second.backend.transport.writeRecord(ownProfile);
+  await waitUntilSynced(first);
+
+  expect(store.pairing.getState().partnerDeviceId).toBe(second.runtime.store.getDeviceId());
+});
+
 it("makes a new device the owner of its user's plans only", async () => {
   const { server, mia } = await pairWithOnePlanEach();
 

@@ -48,6 +48,8 @@ export async function applyPartnerProfile(
   pairId: string,
   profile: Profile,
 ): Promise<void> {
+  // The owner's uid is not authenticated, so the server could present this device's own profile.
+  if (profile.id === store.getDeviceId()) return;
   await adoptFormerDeviceIds(store, pairId, profile);
   const { partnerDeviceId } = store.pairing.getState();
   if (partnerDeviceId === profile.id || !isMemberOf(store, pairId)) return;

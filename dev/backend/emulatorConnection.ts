@@ -7,6 +7,7 @@ import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../emulatorSettings';
 
 interface ConnectionOptions {
   host: string;
+  ports?: typeof EMULATOR_PORTS;
   persistence: Persistence;
   /** Distinguishes several clients in one process. */
   appName?: string;
@@ -14,18 +15,19 @@ interface ConnectionOptions {
 
 export function connectToEmulators({
   host,
+  ports = EMULATOR_PORTS,
   persistence,
   appName,
 }: ConnectionOptions): FirebaseConnection {
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' }, appName);
 
   const auth = initializeAuth(app, { persistence });
-  connectAuthEmulator(auth, `http://${host}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
 
   const firestore = getFirestore(app);
-  connectFirestoreEmulator(firestore, host, EMULATOR_PORTS.firestore);
+  connectFirestoreEmulator(firestore, host, ports.firestore);
 
-  const functionsOrigin = `http://${host}:${EMULATOR_PORTS.functions}`;
+  const functionsOrigin = `http://${host}:${ports.functions}`;
   const functionsUrl = `${functionsOrigin}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
   return { auth, firestore, functionsUrl };
 }

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AccentHeadline } from '../../components/AccentHeadline';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { useIsLargeText } from '../../hooks/useTextScale';
 import { spacing } from '../../theme/tokens';
 import { PairingRings, type RingsState } from './PairingRings';
-
-const MIN_HEIGHT_FOR_RINGS = 700;
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface PairingLayoutProps {
   rings: RingsState;
@@ -31,8 +29,7 @@ export function PairingLayout({
   footer,
   children,
 }: PairingLayoutProps) {
-  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_RINGS;
-  const isCompact = useIsLargeText() || isShortWindow;
+  const isCompact = useIsCompactLayout();
   return (
     <Screen header={header} footer={footer} contentStyle={isCentered && styles.centered}>
       {(isCentered || !isCompact) && <PairingRings state={rings} />}

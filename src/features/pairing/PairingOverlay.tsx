@@ -8,6 +8,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import type { PairingNotice } from '../../store/pairingState';
 import { selectConflictingStartDate } from '../../sync/pairing/startDateChoice';
 import { usePairingLinkListener } from './linkedCode';
+import { PairingRings } from './PairingRings';
 import { StartDateOptions } from './StartDateOptions';
 import { useDismissNotice, useIsStartDateUndecided, usePairingState } from './usePairing';
 
@@ -45,7 +46,10 @@ function NoticeSheet({ notice }: { notice: Exclude<PairingNotice, 'inviteExpired
       onClose={closeSheet}
       footer={<Button label={t('common.continue')} onPress={closeSheet} />}
     >
-      <Text tone="muted">{t(`pairing.notices.${notice}.message`)}</Text>
+      <PairingRings state={notice === 'paired' ? 'joined' : 'apart'} />
+      <Text tone="muted" align="center">
+        {t(`pairing.notices.${notice}.message`)}
+      </Text>
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../theme/tokens';
 import { IconNote } from './IconNote';
+import { PairingBenefits } from './PairingBenefits';
 import { PairingLayout } from './PairingLayout';
 import { usePairingState } from './usePairing';
 
@@ -28,6 +29,7 @@ export function UnpairedView({ children }: PropsWithChildren) {
       message={t(`pairing.tab.${status}.message`)}
       header={<ScreenHeader title={t('common.tabs.partner')} />}
     >
+      {status === 'none' && <PairingBenefits />}
       {hasInviteExpired && <Notice icon={Hourglass} message={t('pairing.tab.expired')} />}
       <View style={styles.actions}>
         <Button

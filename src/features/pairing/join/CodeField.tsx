@@ -1,5 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import {
@@ -11,7 +12,12 @@ import { useAction } from '../../../hooks/useAction';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTextStyle } from '../../../hooks/useTextStyle';
 
-const PLACEHOLDER = formatPairingCode('X'.repeat(PAIRING_CODE_LENGTH));
+const PLACEHOLDER = formatPairingCode('·'.repeat(PAIRING_CODE_LENGTH));
+
+/** Each size wraps a code into two lines of three groups. */
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+const REGULAR_TEXT_STYLE = { fontSize: 20, letterSpacing: 2.5 };
+const NARROW_TEXT_STYLE = { fontSize: 18 };
 
 interface CodeFieldProps {
   value: string;
@@ -29,7 +35,8 @@ function extractCode(text: string): string {
 export function CodeField({ value, error, onChange, onSubmit }: CodeFieldProps) {
   const { t } = useTranslation();
   const { clipboard } = useRuntime().services;
-  const { fontFamily, fontSize } = useTextStyle('code', { maxScale: 1 });
+  const { fontFamily } = useTextStyle('code');
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const pasteCode = useAction(async () => onChange(extractCode(await clipboard.readText())));
   return (
     <TextField
@@ -46,7 +53,7 @@ export function CodeField({ value, error, onChange, onSubmit }: CodeFieldProps) 
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
-      style={{ fontFamily, fontSize }}
+      style={[{ fontFamily }, isNarrow ? NARROW_TEXT_STYLE : REGULAR_TEXT_STYLE]}
       trailing={
         <Button
           variant="link"

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useTheme } from '../hooks/useTheme';
-import { spacing } from '../theme/tokens';
+import { SPACE_BELOW_INPUT, spacing } from '../theme/tokens';
 import { FooterFade } from './FooterFade';
 import { ScreenBackground } from './ScreenBackground';
 
@@ -41,7 +41,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerSize.height : 0) + spacing.xxxl}
+          bottomOffset={(footer ? footerSize.height : 0) + SPACE_BELOW_INPUT}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

@@ -1,6 +1,6 @@
 type Channels = readonly [red: number, green: number, blue: number];
 
-function parseChannels(hexColor: string): Channels {
+export function parseChannels(hexColor: string): Channels {
   const value = Number.parseInt(hexColor.slice(1), 16);
   return [(value >> 16) & 0xff, (value >> 8) & 0xff, value & 0xff];
 }

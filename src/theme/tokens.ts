@@ -26,3 +26,5 @@ export const motion = {
 
 export const MIN_TARGET_SIZE = 44;
 export const DISABLED_OPACITY = 0.45;
+/** Kept visible above the keyboard, for two lines of a field's error. */
+export const SPACE_BELOW_INPUT = 56;

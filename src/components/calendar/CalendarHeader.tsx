@@ -34,7 +34,7 @@ function ListToggle({ unit, monthStart, view, onChangeView }: ListToggleProps) {
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
     <SpringPressable
-      aria-label={t(`common.calendar.${unit}`, { [unit]: text })}
+      aria-label={t(`common.calendar.${unit}`, { value: text })}
       aria-expanded={isExpanded}
       onPress={() => onChangeView(isExpanded ? 'days' : unit)}
       style={[styles.toggle, { backgroundColor: colors.containerRaised }]}

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { motion, radius, spacing } from '../../theme/tokens';
 import { FooterFade } from '../FooterFade';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetHeader } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 import type { SheetEntry } from './sheetStack';
 import { useSheetLifecycle } from './useSheetLifecycle';
 
@@ -61,6 +62,7 @@ export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost:
             animationConfigs={ANIMATION}
             enableDynamicSizing={false}
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             enablePanDownToClose
             handleComponent={null}
             backgroundComponent={null}
@@ -79,14 +81,9 @@ export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost:
                 <SheetHeader title={title} trailing={headerTrailing} onClose={onRequestClose} />
               </View>
               {isScrollable ? (
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                  <View
-                    onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-                    style={styles.content}
-                  >
-                    {children}
-                  </View>
-                </BottomSheetScrollView>
+                <SheetScrollView onContentHeightChange={setContentHeight}>
+                  {children}
+                </SheetScrollView>
               ) : (
                 <View style={styles.fill}>{children}</View>
               )}
@@ -105,15 +102,9 @@ export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost:
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },
   // Unlike `display: 'none'`, this keeps the measured layout.
-  hidden: { transform: [{ translateY: '100%' }] },
+  hidden: { transform: [{ translateY: '-100%' }] },
   fill: { flex: 1 },
   sheet: { flex: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.page,

@@ -1,11 +1,14 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { motion } from '../../theme/tokens';
 import { useSheetStack, type SheetEntry } from './sheetStack';
 
 /** Keeps a `BottomSheet` in step with its entry, and handles Android's back button. */
-export function useSheetLifecycle({ id, status, onRequestClose }: SheetEntry, isTopmost: boolean) {
+export function useSheetLifecycle(
+  { id, title, status, onRequestClose }: SheetEntry,
+  isTopmost: boolean,
+) {
   const stack = useSheetStack();
   const sheetRef = useRef<BottomSheet>(null);
   const [dragCloseCount, setDragCloseCount] = useState(0);
@@ -21,6 +24,10 @@ export function useSheetLifecycle({ id, status, onRequestClose }: SheetEntry, is
   useEffect(() => {
     if (dragCloseCount > 0 && status === 'open') sheetRef.current?.expand();
   }, [dragCloseCount, status]);
+
+  useEffect(() => {
+    if (isTopmost) AccessibilityInfo.announceForAccessibility(title);
+  }, [isTopmost, title]);
 
   useEffect(() => {
     if (!isTopmost || Platform.OS !== 'android') return;

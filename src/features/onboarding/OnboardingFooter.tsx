@@ -52,10 +52,14 @@ export function OnboardingFooter({ control, isSaving, onSubmit }: OnboardingFoot
           size="compact"
           label={t('onboarding.haveCode')}
           onPress={() => router.push('/pair')}
+          style={styles.codeButton}
         />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ continueButton: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  continueButton: { marginTop: spacing.xs },
+  codeButton: { marginBottom: -spacing.sm },
+});

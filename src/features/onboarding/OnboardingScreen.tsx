@@ -39,7 +39,7 @@ export function OnboardingScreen() {
     >
       <View style={styles.introduction}>
         <OnboardingHeader />
-        <AccentHeadline text={t('onboarding.headline')} style={styles.headline} />
+        <AccentHeadline text={t('onboarding.headline')} size={31} style={styles.headline} />
         <Text tone="muted" size={15}>
           {t('onboarding.privacy')}
         </Text>
@@ -85,7 +85,7 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  content: { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.lg },
   introduction: { gap: spacing.xs },
   headline: { maxWidth: 310 },
   names: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

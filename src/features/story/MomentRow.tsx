@@ -6,9 +6,9 @@ import { Text } from '../../components/Text';
 import type { Moment } from '../../domain/records';
 import { useFormatter } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { SwipeToDelete } from './SwipeToDelete';
-import { TIMELINE_WIDTH } from './TimelineStrands';
+import { timelineStyles } from './timelineStyles';
 import { useMomentDayLabel } from './useMomentDayLabel';
 
 export interface MomentRowHandlers {
@@ -26,11 +26,11 @@ export const MomentRow = memo(function MomentRow({
   const { title, date, emoji } = moment.data;
   const dayLabel = useMomentDayLabel(date);
   return (
-    <View style={styles.row}>
+    <View style={timelineStyles.row}>
       <View
         aria-hidden
         style={[
-          styles.marker,
+          timelineStyles.marker,
           { backgroundColor: colors.containerRaised, borderColor: colors.border },
         ]}
       >
@@ -58,16 +58,7 @@ export const MomentRow = memo(function MomentRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
-  marker: {
-    width: TIMELINE_WIDTH,
-    height: TIMELINE_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-  },
-  card: { paddingVertical: spacing.md },
+  card: { gap: spacing.xxs, paddingVertical: spacing.md },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -52,6 +52,7 @@ export function StoryScreen() {
           <Timeline
             moments={moments}
             savedMoment={savedMoment}
+            onAdd={() => setDraft({})}
             onEdit={startEditing}
             onRequestDelete={setMomentToDelete}
           />

@@ -8,6 +8,7 @@ import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useFormatter } from '../../hooks/useLocale';
 import { spacing } from '../../theme/tokens';
 import { MomentRow, type MomentRowHandlers } from './MomentRow';
+import { NextMomentRow } from './NextMomentRow';
 import { TIMELINE_WIDTH, TimelineStrands } from './TimelineStrands';
 
 /** Index 0 is the first year's heading. */
@@ -17,9 +18,10 @@ interface TimelineProps extends MomentRowHandlers {
   moments: readonly Moment[];
   /** The list scrolls to it whenever it changes. */
   savedMoment: Moment | null;
+  onAdd: () => void;
 }
 
-export function Timeline({ moments, savedMoment, ...rowHandlers }: TimelineProps) {
+export function Timeline({ moments, savedMoment, onAdd, ...rowHandlers }: TimelineProps) {
   const { formatDate } = useFormatter();
   const contentStyle = useListContentStyle();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
@@ -34,16 +36,20 @@ export function Timeline({ moments, savedMoment, ...rowHandlers }: TimelineProps
     if (savedMoment) scrollToMoment(savedMoment.id);
   }, [savedMoment]);
 
+  function renderStrands(index: number) {
+    return (
+      <TimelineStrands
+        isMirrored={index % 2 === 0}
+        hasTopHalf={index > FIRST_MOMENT_INDEX}
+        hasBottomHalf={index < items.length}
+      />
+    );
+  }
+
   function renderItem({ item, index }: ListRenderItemInfo<TimelineItem>) {
     return (
       <View>
-        {index >= FIRST_MOMENT_INDEX && (
-          <TimelineStrands
-            isMirrored={index % 2 === 0}
-            hasTopHalf={index > FIRST_MOMENT_INDEX}
-            hasBottomHalf={index < items.length - 1}
-          />
-        )}
+        {index >= FIRST_MOMENT_INDEX && renderStrands(index)}
         {item.type === 'year' ? (
           <Text role="heading" variant="subheading" tone="muted" style={styles.year}>
             {formatDate(item.date, 'year')}
@@ -62,6 +68,12 @@ export function Timeline({ moments, savedMoment, ...rowHandlers }: TimelineProps
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      ListFooterComponent={
+        <View>
+          {renderStrands(items.length)}
+          <NextMomentRow onPress={onAdd} />
+        </View>
+      }
       contentContainerStyle={contentStyle}
     />
   );

@@ -1,8 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { z } from 'zod';
 import type {
-  ChannelNames,
   LocalNotification,
   NotificationPermission,
   Notifications,
@@ -11,26 +9,13 @@ import type {
 import type { Unsubscribe } from '../services/Unsubscribe';
 import {
   buildScheduledTrigger,
+  configureChannels,
   IMMEDIATE_TRIGGER,
-  PARTNER_CHANNEL_ID,
-  REMINDERS_CHANNEL_ID,
-} from './notificationTriggers';
+} from './notificationPlatform';
 
 const tapDataSchema = z.object({ path: z.string() });
 /** The platforms serialise triggers differently, so the fire time is read back from `data`. */
 const scheduledDataSchema = tapDataSchema.extend({ fireAt: z.number(), timeZone: z.string() });
-
-async function configureChannels(names: ChannelNames): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await ExpoNotifications.setNotificationChannelAsync(REMINDERS_CHANNEL_ID, {
-    name: names.reminders,
-    importance: ExpoNotifications.AndroidImportance.DEFAULT,
-  });
-  await ExpoNotifications.setNotificationChannelAsync(PARTNER_CHANNEL_ID, {
-    name: names.partner,
-    importance: ExpoNotifications.AndroidImportance.HIGH,
-  });
-}
 
 /** Android 13 reports the status `denied` before the first prompt, so `canAskAgain` decides. */
 function parsePermission({

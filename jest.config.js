@@ -10,6 +10,8 @@ const UNTRANSPILED_PACKAGES = [
   '@scure',
   '@shopify',
   'lucide-react-native',
+  'mediabunny',
+  'uuid',
 ];
 
 /** Runs the `.test.tsx` files with the React Native and Expo modules of `platform`. */

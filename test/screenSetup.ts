@@ -27,3 +27,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
   useBottomSheetScrollableCreator: () => undefined,
 }));
+
+// expo-router's testing library installs this mock, which lacks some of Reanimated's exports.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+  css: { keyframes: (frames: object) => frames, create: (styles: object) => styles },
+}));

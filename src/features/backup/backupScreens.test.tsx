@@ -1,0 +1,79 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { encodeJson, EXPORT_BYTES, importBytes, readExportData } from '../../../test/exportFiles';
+import { createPairedRuntimes } from '../../../test/fakes/pairedRuntimes';
+import { renderApp } from '../../../test/renderApp';
+import { startOnboardedRuntime, startRuntime } from '../../../test/startRuntime';
+
+async function chooseFile({ runtime, services }, bytes) {
+  services.documentPicker.nextBytes = bytes;
+  await renderApp(runtime, '/import');
+  await userEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
+}
+
+async function pressImport() {
+  await userEvent.press(await screen.findByRole('button', { name: 'Import' }));
+}
+
+it('passes an export to the share sheet', async () => {
+  const { runtime, services } = await startOnboardedRuntime();
+  await renderApp(runtime, '/export');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Export my story' }));
+
+  expect(readExportData(services.shareSheet.sharedFiles[0].bytes).partnerNickname).toBe('Ren');
+});
+
+it('imports before onboarding', async () => {
+  await chooseFile(await startRuntime(), EXPORT_BYTES);
+
+  await pressImport();
+
+  expect(await screen.findByRole('button', { name: 'See our days' })).toBeOnTheScreen();
+});
+
+it('names the cause when a file is refused', async () => {
+  await chooseFile(
+    await startOnboardedRuntime(),
+    encodeJson({ format: 'twoglow', formatVersion: 2 }),
+  );
+
+  expect(await screen.findByText(/A newer version of Twoglow/)).toBeOnTheScreen();
+});
+
+it('writes nothing when a file is refused', async () => {
+  const device = await startOnboardedRuntime();
+  const expectedItems = new Map(device.services.storage.items);
+
+  await chooseFile(device, EXPORT_BYTES.slice(0, -30));
+  await screen.findByText(/damaged or incomplete/);
+
+  expect(device.services.storage.items).toEqual(expectedItems);
+});
+
+it('says so when a file adds nothing', async () => {
+  const device = await startRuntime();
+  await importBytes(device, EXPORT_BYTES);
+
+  await chooseFile(device, EXPORT_BYTES);
+
+  expect(await screen.findByText('You have it all already')).toBeOnTheScreen();
+});
+
+it('shows a storage failure during an import', async () => {
+  const device = await startOnboardedRuntime();
+  await chooseFile(device, EXPORT_BYTES);
+  device.services.storage.isFull = true;
+
+  await pressImport();
+
+  expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+it("asks before sending another couple's story to the partner", async () => {
+  const { first } = await createPairedRuntimes();
+  await chooseFile(first, EXPORT_BYTES);
+
+  await pressImport();
+
+  expect(await screen.findByRole('button', { name: 'Import and share' })).toBeOnTheScreen();
+});

@@ -9,8 +9,11 @@ import { listSteps, traceRect, traceSparkle } from '../../src/theme/art/paths';
 import { serializeSvg } from '../../src/theme/art/serializeSvg';
 import { applyOpacity, fillPath, type Shape } from '../../src/theme/art/shapes';
 import { DEFAULT_THEME } from '../../src/theme/themes';
+import { getLaunchOptions } from './chromium';
+import { ROOT_DIRECTORY } from './paths';
+import { runScript } from './runScript';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets');
+const ASSET_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets');
 const WHITE = '#FFFFFF';
 const { accent, accentSecondary, gradientMiddle } = DEFAULT_THEME.colors;
 
@@ -47,18 +50,19 @@ const ICONS = [
   { fileName: 'splash-icon.png', pixelSize: 1024, extent: 124, shapes: colorLogo },
 ];
 
-async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+async function renderIcons(): Promise<number> {
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     for (const { fileName, pixelSize, extent, shapes } of ICONS) {
       const page = await browser.newPage({ viewport: { width: pixelSize, height: pixelSize } });
       const bounds = { x: -extent / 2, y: -extent / 2, width: extent, height: extent };
       await page.setContent(`<body style="margin: 0">${serializeSvg(shapes, bounds)}</body>`);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), omitBackground: true });
+      await page.screenshot({ path: path.join(ASSET_DIRECTORY, fileName), omitBackground: true });
     }
+    return 0;
   } finally {
     await browser.close();
   }
 }
 
-void renderIcons();
+runScript(renderIcons);

@@ -72,6 +72,7 @@ export const PARTICLE_STYLES: Record<ParticleId, ParticleStyle> = {
   envelopes: {
     count: 6,
     sizeRange: [17, 27],
+    yRange: [196, 316],
     motion: { durationMs: 19_000, travelY: -100, swayX: 10, swayDegrees: 24 },
     drawParticle: (_, { colors }) => drawEnvelope(colors.accent),
   },
@@ -85,8 +86,9 @@ export const PARTICLE_STYLES: Record<ParticleId, ParticleStyle> = {
     ],
   },
   lanterns: {
-    count: 10,
+    count: 8,
     sizeRange: [18, 40],
+    yRange: [190, 340],
     motion: { durationMs: 26_000, travelY: -130, swayX: 5, swayDegrees: 5 },
     drawParticle: () => [
       drawGlow(0, 0, 12, '#FF9A45', 0.6),

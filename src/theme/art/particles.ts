@@ -14,13 +14,15 @@ const MARGIN = 17;
 const HEART_STYLE: ParticleStyle = {
   count: 10,
   sizeRange: [12, 27],
+  yRange: [150, 336],
   motion: { durationMs: 8000, travelY: -170, swayX: 7, swayDegrees: 14, endScale: 0.5 },
   drawParticle: (color) => [drawHeart(0, 0, 20, color)],
 };
 
 const CELEBRATION_STYLE: ParticleStyle = {
   ...PARTICLE_STYLES.confetti,
-  count: 26,
+  count: 22,
+  sizeRange: [11, 18],
   motion: { durationMs: 5200, travelY: 280, swayX: 16, spinDegrees: 720 },
 };
 
@@ -33,7 +35,12 @@ function scatterSprites(
   const { accent, accentSecondary } = theme.colors;
   const [topY, bottomY] = yRange ?? DEFAULT_Y_RANGE;
   return listSteps(topY, bottomY, count).map((y, index) => {
-    const ringHalfWidth = Math.sqrt((RING_RADIUS + MARGIN) ** 2 - (y - RING_CENTER.y) ** 2);
+    // The sprite stays outside the ring for the visible two thirds of its travel.
+    const nearestOffsetY = Math.max(
+      0,
+      Math.abs(y - RING_CENTER.y) - Math.abs(motion.travelY ?? 0) / 3,
+    );
+    const ringHalfWidth = Math.sqrt((RING_RADIUS + MARGIN) ** 2 - nearestOffsetY ** 2);
     const edgeDistance = getRandom(MARGIN, RING_CENTER.x - ringHalfWidth);
     return {
       shapes: drawParticle(index % 3 === 0 ? accentSecondary : accent, theme),

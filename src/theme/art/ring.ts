@@ -1,3 +1,4 @@
+import { scaleBrightness } from '../brightness';
 import type { Theme } from '../themeTypes';
 import { drawGlow } from './glow';
 import { HEART_PATH } from './heart';
@@ -14,6 +15,7 @@ import {
   strokePath,
   transformShapes,
   type Bounds,
+  type Gradient,
   type GradientStop,
   type Shape,
 } from './shapes';
@@ -43,13 +45,13 @@ function traceStrand(endAngle: number, amplitude: number): string {
   const angles = listSteps(0, endAngle, Math.ceil(endAngle / DEGREES_PER_SEGMENT) + 2);
   return tracePolyline(
     angles.map((angle) => {
-      const offset = amplitude * Math.sin((angle * WAVE_COUNT * Math.PI) / 180);
+      const offset = amplitude * Math.cos((angle * WAVE_COUNT * Math.PI) / 180);
       return getPolarPoint(RING_RADIUS + offset, angle);
     }),
   );
 }
 
-function drawTrack(color: string, haloOpacity: number): Shape[] {
+function drawHalo(color: string, haloOpacity: number): Shape {
   const innerOffset = (2 * RING_RADIUS - HALO_RADIUS) / HALO_RADIUS;
   const offsetStep = (1 - innerOffset) / (HALO_OPACITIES.length - 1);
   const stops = HALO_OPACITIES.map((opacity, index): GradientStop => [
@@ -57,13 +59,13 @@ function drawTrack(color: string, haloOpacity: number): Shape[] {
     color,
     opacity,
   ]);
+  const gradient: Gradient = { type: 'radial', center: [0, 0], radius: HALO_RADIUS, stops };
+  return fillPath(traceCircle(0, 0, HALO_RADIUS), gradient, haloOpacity);
+}
+
+function drawTrack(color: string): Shape[] {
   const monthMarks = listAngles(12).map((angle) => getPolarPoint(RING_RADIUS, angle));
   return [
-    fillPath(
-      traceCircle(0, 0, HALO_RADIUS),
-      { type: 'radial', center: [0, 0], radius: HALO_RADIUS, stops },
-      haloOpacity,
-    ),
     strokePath(traceCircle(0, 0, RING_RADIUS), color, 1.2, 0.36),
     fillPath(traceDots(monthMarks, 1.8), color, 0.7),
   ];
@@ -78,17 +80,20 @@ export function drawRing(
   const endAngle = Math.min(1, Math.max(0, progress)) * 360;
   const [x, y] = getPolarPoint(RING_RADIUS, endAngle);
   const centerLine = traceStrand(endAngle, 0);
+  // A light theme's accent is dark enough for text, which is too dull for a strand of light.
+  const strandColor = isDark ? colors.accent : scaleBrightness(colors.accent, 1.32);
   const glowColor = isDark ? colors.accent : '#FFFFFF';
   return [
-    ...drawTrack(colors.accent, isDark ? 0.17 : 0.07),
+    drawHalo(glowColor, isDark ? 0.19 : 0.3),
+    ...drawTrack(strandColor),
     ...GLOW_STROKE_WIDTHS.map((width) =>
       strokePath(centerLine, glowColor, width, isDark ? 0.035 : 0.11),
     ),
     strokePath(traceStrand(endAngle, SECOND_STRAND_AMPLITUDE), colors.accentSecondary, 2.6),
-    strokePath(traceStrand(endAngle, FIRST_STRAND_AMPLITUDE), colors.accent, 4),
+    strokePath(traceStrand(endAngle, FIRST_STRAND_AMPLITUDE), strandColor, 4),
     transformShapes({ x, y }, [
       drawGlow(0, 0, 32, glowColor, 0.8),
-      { path: HEART_PATH, fill: '#FFFFFF', stroke: colors.accent, strokeWidth: isDark ? 1 : 2 },
+      { path: HEART_PATH, fill: '#FFFFFF', stroke: strandColor, strokeWidth: isDark ? 1 : 2 },
     ]),
   ];
 }

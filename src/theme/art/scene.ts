@@ -1,5 +1,5 @@
 import { mixColors } from '../color';
-import type { Theme, ThemeColors } from '../themeTypes';
+import type { Theme } from '../themeTypes';
 import { traceRect } from './paths';
 import type { SceneDefinition } from './SceneDefinition';
 import { SCENE_BOTTOM_Y, SCENE_BOUNDS, SCENE_WIDTH } from './sceneLayout';
@@ -13,10 +13,14 @@ const FADE_OVERFLOW = 60;
 const FADE_OPACITIES = [0, 0.2, 0.6, 0.9, 1, 1];
 
 function drawSky(
-  colors: ThemeColors,
+  { colors, mode }: Theme,
   [upper, lower, horizon]: SceneDefinition['skyColors'],
 ): Shape {
-  const middle = mixColors(colors.gradientStart, colors.gradientMiddle, 0.5);
+  const middle = mixColors(
+    colors.gradientStart,
+    colors.gradientMiddle,
+    mode === 'dark' ? 0.5 : 0.22,
+  );
   const stops: GradientStop[] = [
     [0, colors.gradientStart, 1],
     [0.42, middle, 1],
@@ -47,7 +51,7 @@ function drawBottomFade(color: string): Shape {
 }
 
 /** Draws the theme's sky, landscape and decoration. Shapes overflow `SCENE_BOUNDS`, so clip them. */
-export function drawScene({ colors, decorationId }: Theme): Shape[] {
-  const { skyColors, drawLandscape } = SCENE_BY_DECORATION_ID[decorationId];
-  return [drawSky(colors, skyColors), ...drawLandscape(), drawBottomFade(colors.background)];
+export function drawScene(theme: Theme): Shape[] {
+  const { skyColors, drawLandscape } = SCENE_BY_DECORATION_ID[theme.decorationId];
+  return [drawSky(theme, skyColors), ...drawLandscape(), drawBottomFade(theme.colors.background)];
 }

@@ -35,12 +35,12 @@ function convertGradient(gradient: Gradient, id: string): SvgElement {
 
 /** Returns the children of an `<svg>` that draws `shapes`. Gradient ids start with `idPrefix`. */
 export function convertToSvgElements(shapes: readonly Shape[], idPrefix: string): SvgElement[] {
-  const gradients: SvgElement[] = [];
+  const idByGradient = new Map<Gradient, string>();
 
   function registerPaint(paint: Paint = 'none'): string {
     if (typeof paint === 'string') return paint;
-    const id = `${idPrefix}-${gradients.length}`;
-    gradients.push(convertGradient(paint, id));
+    const id = idByGradient.get(paint) ?? `${idPrefix}-${idByGradient.size}`;
+    idByGradient.set(paint, id);
     return `url(#${id})`;
   }
 
@@ -67,5 +67,6 @@ export function convertToSvgElements(shapes: readonly Shape[], idPrefix: string)
   }
 
   const elements = shapes.map(convertShape);
+  const gradients = Array.from(idByGradient, ([gradient, id]) => convertGradient(gradient, id));
   return [{ tag: 'defs', attributes: {}, children: gradients }, ...elements];
 }

@@ -25,14 +25,17 @@ function drawStandingPerson(
   outerArmPath: string,
 ): Shape {
   return transformShapes(transform, [
-    strokePath('M-2.6-19L-2.8-2M2.6-19L2.2-2M0-39V-35', hair, 3.8),
-    fillPath('M-6-31Q-6-35.5-2-36H2Q6-35.5 6-31L5.4-17H-5.4Z', clothes),
-    strokePath(`M5-33L7.5-25L10-20${outerArmPath}`, clothes, 2.9),
-    fillPath(traceEllipse(0.6, -41.5, 3.9, 4.3), hair),
+    fillPath('M-5-20H5L4 0H.8L.2-15L-1.8 0H-5.2ZM-1.2-40H2V-35H-1.2Z', hair),
+    fillPath(
+      'M-5.6-31.5Q-5.6-35-2-35.8H2.4Q5.8-35 5.8-31.5Q4.2-25 5.6-18.5Q0-17-5.6-18.5Q-4-25-5.6-31.5Z',
+      clothes,
+    ),
+    strokePath(`M4.8-33Q6.4-25 10-20.5${outerArmPath}`, clothes, 2.5),
+    fillPath(traceEllipse(1.2, -40.6, 3.6, 4), hair),
   ]);
 }
 
-const OUTER_ARM_PATHS = { lowered: 'M-5-33L-7.5-26L-7.5-19', raised: 'M-5-33L-11-37L-15-44' };
+const OUTER_ARM_PATHS = { lowered: 'M-4.6-33Q-7.4-27-7-20', raised: 'M-4.6-33.4Q-11-36-15-44' };
 
 /** Draws two people hand in hand. The origin is the ground, and the unscaled height is 46. */
 export function drawStandingCouple(

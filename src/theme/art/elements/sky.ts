@@ -69,7 +69,6 @@ export function drawCloud(
     fillPath(
       'M-34 0A6 6 0 0 1-31-11A10 10 0 0 1-16-17A15 15 0 0 1 12-20A10 10 0 0 1 27-12A6.2 6.2 0 0 1 32 0Z',
       createVerticalGradient(-24, 0, topColor, bottomColor),
-      0.88,
     ),
   ]);
 }

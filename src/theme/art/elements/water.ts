@@ -1,5 +1,5 @@
 import { drawGlow } from '../glow';
-import { createVerticalGradient } from '../gradients';
+import { createFadeGradient, createVerticalGradient } from '../gradients';
 import { formatPath, listSteps, traceEllipse, traceRect } from '../paths';
 import { createSeededRandom, scatterPoints } from '../random';
 import { SCENE_BOTTOM_Y, SCENE_WIDTH } from '../sceneLayout';
@@ -36,15 +36,11 @@ export function drawLightReflection(
   const glints = listSteps(0, 1, 12).map((depth) => {
     const centerX = x + getRandom(-0.22, 0.22) * width;
     const radiusX = getRandom(0.25, 0.6) * width * (1 - depth * 0.4);
-    return fillPath(
-      traceEllipse(centerX, topY + 2 + depth * 52, radiusX, 0.9),
-      color,
-      0.85 - depth * 0.65,
-    );
+    return traceEllipse(centerX, topY + 2 + depth * 52, radiusX, 0.9);
   });
   return [
     transformShapes({ x, y: topY + 22, scaleX: width / 34 }, [drawGlow(0, 0, 36, color, 0.25)]),
-    ...glints,
+    fillPath(glints.join(''), createFadeGradient([0, topY], [0, topY + 80], color), 0.9),
   ];
 }
 

@@ -13,30 +13,37 @@ import { drawFlatGlow } from '../glow';
 import { createFadeGradient, createVerticalGradient } from '../gradients';
 import { traceCircle, traceRect } from '../paths';
 import type { SceneDefinition } from '../SceneDefinition';
-import { fillPath, strokePath, transformShapes, type GradientStop, type Shape } from '../shapes';
+import { fillPath, strokePath, transformShapes, type Gradient, type Shape } from '../shapes';
 
 const MOUNTAIN_COLORS = { rock: '#1B4A58', base: '#1B5A5C', snow: '#A8DCD6', shadow: '#06182C' };
 const SHORE = [414, 416, 418, 416, 412];
 
-/** Draws overlapping columns of light that rise from `contour`. */
-function drawCurtain(contour: Contour, height: number, color: string): Shape[] {
+const RAY_HEIGHT = 100;
+const RAY_GRADIENT: Gradient = {
+  type: 'linear',
+  start: [0, 0],
+  end: [0, -RAY_HEIGHT],
+  stops: [
+    [0, '#3DF5A6', 0],
+    [0.14, '#3DF5A6', 1],
+    [0.45, '#3FC8C8', 0.45],
+    [0.75, '#A47CFF', 0.25],
+    [1, '#A47CFF', 0],
+  ],
+};
+
+/** Draws overlapping rays of light that rise from `contour`. */
+function drawCurtain(contour: Contour, height: number): Shape[] {
   return listContourPoints(contour, 44).map(([x, y]) => {
-    const length = height * (1 + 0.2 * Math.sin(x / 4.3) + 0.25 * Math.sin(x / 23));
-    const stops: GradientStop[] = [
-      [0, color, 0],
-      [0.14, color, 1],
-      [0.45, '#3FC8C8', 0.45],
-      [0.75, '#A47CFF', 0.25],
-      [1, '#A47CFF', 0],
-    ];
+    const scaleY = (height / RAY_HEIGHT) * (1 + 0.2 * Math.sin(x / 4.3) + 0.25 * Math.sin(x / 23));
     const slope = (getContourY(contour, x + 5) - getContourY(contour, x - 5)) / 10;
-    const column = fillPath(
-      traceRect(-14, -length, 28, length),
-      { type: 'linear', start: [0, 0], end: [0, -length], stops },
-      0.17 + 0.06 * Math.sin(x / 7),
+    const ray = fillPath(
+      traceRect(-14, -RAY_HEIGHT, 28, RAY_HEIGHT),
+      RAY_GRADIENT,
+      0.15 + 0.06 * Math.sin(x / 7),
     );
-    // The shear aligns the column's lower edge with the contour.
-    return { matrix: [1, slope, -0.12, 1, x, y], children: [column] };
+    // The shear aligns the ray's lower edge with the contour.
+    return { matrix: [1, slope, -0.1, scaleY, x, y], children: [ray] };
   });
 }
 
@@ -66,8 +73,8 @@ export const aurora: SceneDefinition = {
   skyColors: ['#0C2F3A', '#12585A', '#2A9478'],
   drawLandscape: () => [
     ...drawStars(),
-    ...drawCurtain([236, 200, 156, 150, 164, 176, 150], 92, '#3DF5A6'),
-    ...drawCurtain([318, 350, 386, 392, 372, 326, 280], 66, '#5CF0B8'),
+    ...drawCurtain([240, 196, 142, 132, 148, 182, 164], 88),
+    ...drawCurtain([318, 350, 386, 392, 372, 326, 280], 66),
     drawMountain({ x: 190, y: 372, scale: 0.6 }, MOUNTAIN_COLORS),
     drawMountain({ x: 344, y: 326, scale: 0.9 }, MOUNTAIN_COLORS),
     drawMountain({ x: 62, y: 330 }, MOUNTAIN_COLORS),

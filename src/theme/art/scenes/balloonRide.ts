@@ -34,7 +34,7 @@ function drawWindmill(): Shape[] {
 
 function drawTulipRow(color: string, rowIndex: number): Shape[] {
   const contour = [432, 428, 432, 440, 446].map((y) => y + rowIndex * 14);
-  const size = 2.4 + rowIndex * 0.7;
+  const size = 3 + rowIndex * 0.9;
   const tulips = listContourPoints(contour, 50 - rowIndex * 10).map(
     ([x, y], index) =>
       formatPath`M${x - size} ${y - size * 2 - (index % 2) * 2}l${size} ${size * 0.7}l${size} ${-size * 0.7}c1 ${size * 3} ${-size * 2 - 1} ${size * 3} ${-size * 2} 0Z`,

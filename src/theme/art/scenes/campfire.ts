@@ -68,7 +68,7 @@ export const campfire: SceneDefinition = {
     transformShapes({ x: 306, y: 454, scale: 1.15 }, drawTent()),
     transformShapes({ x: 180, y: 454, scale: 1.05 }, drawFire()),
     drawGlow(126, 436, 50, '#FF8A3C', 0.4),
-    drawSeatedCouple({ x: 118, y: 458, scale: 1.35 }, [SILHOUETTE]),
+    drawSeatedCouple({ x: 118, y: 458, scale: 1.35 }, [SILHOUETTE, '#A8402A', '#C98A3A']),
     strokePath('M88 461H146', '#3E2216', 9),
   ],
 };

@@ -1,6 +1,6 @@
 import { drawSeatedCouple } from '../elements/couples';
 import { drawBlossoms, traceLeaf } from '../elements/plants';
-import { drawCloud, drawCloudBank } from '../elements/sky';
+import { drawCloud, drawCloudBank, drawSun } from '../elements/sky';
 import { listSteps, traceCircle } from '../paths';
 import type { SceneDefinition } from '../SceneDefinition';
 import { fillPath, strokePath, transformShapes, type Point, type Shape } from '../shapes';
@@ -32,12 +32,14 @@ export const cloudNine: SceneDefinition = {
   drawLandscape: () => [
     drawCloud({ x: 34, y: 156, scale: 1.15 }, '#FFFFFF', '#F7ECFB'),
     drawCloud({ x: 16, y: 274, scale: 0.7 }, '#FFFFFF', '#FBEAF6'),
-    ...RAINBOW.map((color, index) => strokePath(traceCircle(84, 438, 92 - index * 6), color, 6.2)),
+    ...RAINBOW.map((color, index) => strokePath(traceCircle(96, 462, 112 - index * 7), color, 7.2)),
+    ...drawSun(252, 402, 22, '#FFFBE8', '#FFF0C4'),
     drawCloudBank([402, 424, 424, 418, 412, 392], '#D5C4F3', '#F3D3EE'),
     drawCloudBank([422, 436, 444, 440, 436, 424], '#FFEAF4', '#F3C6E4'),
+    drawCloud({ x: 196, y: 440, scale: 1.3 }, '#FFFFFF', '#FBE0F0'),
     drawCloudBank([452, 464, 472, 470, 462, 450], '#FFFFFF', '#FCEAF5'),
-    transformShapes({ x: 338, y: 364, scale: 1.12, rotation: 4 }, drawSwing()),
+    transformShapes({ x: 350, y: 366, scale: 1.12, rotation: 1 }, drawSwing()),
     drawCloud({ x: 372, y: 170, scale: 1.5 }, '#FFFFFF', '#EFE2FA'),
-    drawCloud({ x: 356, y: 182, scale: 1.25, scaleX: -1 }, '#FFFFFF', '#FBEFFA'),
+    drawCloud({ x: 356, y: 182, scale: 1.1, scaleX: -1 }, '#FFFFFF', '#FBEFFA'),
   ],
 };

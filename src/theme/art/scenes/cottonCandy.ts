@@ -52,7 +52,7 @@ function drawCarousel(): Shape[] {
 
 function drawCandyFloss(transform: Transform, colors: FoliageColors): Shape {
   return transformShapes(transform, [
-    fillPath('M0 0L-6-52H6Z', '#FFFFFF'),
+    { path: 'M0 0L-6-52H6Z', fill: '#FFF6E4', stroke: '#E2B8CE', strokeWidth: 0.7 },
     strokePath('M-4-38L4-43M-3-26L3-31M-1.5-15L2-19', PINK, 1.8),
     drawFoliage({ y: -68, scale: 0.72, scaleY: 1.4 }, colors),
   ]);

@@ -89,6 +89,20 @@ function drawPagoda(transform: Transform, storeyCount: number): Shape {
   return transformShapes(transform, storeys);
 }
 
+/** Draws a railed deck with the fan's stand. */
+function drawTerrace(): Shape[] {
+  return [
+    strokePath(
+      'M244 464V438M280 464V444M352 464V444M386 464V438M244 444H390M244 454H390',
+      '#8E241C',
+      2.6,
+    ),
+    fillPath('M240 462H390V550H200Z', ROOF),
+    strokePath('M240 463H390', '#B8402A', 2),
+    strokePath('M298 462Q312 460 316 448Q320 460 334 462', GOLD, 2.4),
+  ];
+}
+
 export const lanternFestival: SceneDefinition = {
   skyColors: ['#591A18', '#A03524', '#E8763A'],
   drawLandscape: () => [
@@ -100,10 +114,10 @@ export const lanternFestival: SceneDefinition = {
     drawPagoda({ x: 222, y: 430, scale: 0.66 }, 2),
     drawPagoda({ x: 114, y: 430, scale: 0.85 }, 1),
     drawPagoda({ x: 46, y: 430, scale: 0.92 }, 4),
-    drawPagoda({ x: 372, y: 430, scale: 0.8 }, 3),
     ...drawWater(431, '#6E2019', '#2A1011', '#E8763A'),
     ...[46, 114, 168, 222].flatMap((x) => drawLightReflection(x, 433, 24, LAMP_GLOW_COLOR)),
-    transformShapes({ x: 316, y: 462, scale: 1.15, rotation: -14 }, drawPaperFan()),
+    ...drawTerrace(),
+    transformShapes({ x: 316, y: 448, scale: 1.2 }, drawPaperFan()),
     strokePath(
       'M0 108Q40 136 104 104M390 108Q350 136 286 104',
       {

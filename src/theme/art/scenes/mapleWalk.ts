@@ -71,7 +71,7 @@ export const mapleWalk: SceneDefinition = {
       'M176 413C150 426 196 432 150 452Q110 470 60 550H400Q370 460 270 440C200 428 176 424 186 413Z',
       '#FBE8C8',
     ),
-    drawTree({ x: 222, y: 418, scale: 0.5 }, BARK, RED_FOLIAGE),
+    drawTree({ x: 206, y: 417, scale: 0.5 }, BARK, RED_FOLIAGE),
     drawTree({ x: 122, y: 424, scale: 0.72 }, BARK, GOLD_FOLIAGE),
     drawTree({ x: 366, y: 436, scale: 1.35 }, BARK, GOLD_FOLIAGE),
     drawTree({ x: 38, y: 450, scale: 1.6 }, BARK, RED_FOLIAGE),

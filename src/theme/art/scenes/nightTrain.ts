@@ -1,6 +1,6 @@
 import { LAMP_COLOR, LAMP_GLOW_COLOR } from '../elements/lights';
 import { drawFullMoon, drawStars } from '../elements/sky';
-import { drawMountain } from '../elements/terrain';
+import { drawGround, drawMountain } from '../elements/terrain';
 import { drawPineForest } from '../elements/trees';
 import { drawWater } from '../elements/water';
 import { drawGlow } from '../glow';
@@ -104,6 +104,7 @@ export const nightTrain: SceneDefinition = {
     drawFullMoon({ x: 344, y: 140, scale: 0.9 }, '#E6F7E4'),
     drawMountain({ x: 30, y: 318, scale: 1.05 }, MOUNTAIN_COLORS),
     drawMountain({ x: 366, y: 330 }, MOUNTAIN_COLORS),
+    drawGround([424, 432, 428, 434, 424], '#3A8A80', '#4A9C8C'),
     drawPineForest([452, 458, 460, 452], 24, '#1C4E4E'),
     ...drawWater(458, '#3A8A80', '#102A2E', '#9CF0E4'),
     ...drawViaduct(),

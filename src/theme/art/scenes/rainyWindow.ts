@@ -6,7 +6,7 @@ import { drawWater } from '../elements/water';
 import { drawGlow } from '../glow';
 import { createFadeGradient, createLinearGradient, createVerticalGradient } from '../gradients';
 import { drawHeart } from '../heart';
-import { formatPath, traceCircle, traceRect } from '../paths';
+import { formatPath, traceCircle, traceEllipse, traceRect } from '../paths';
 import { scatterPoints } from '../random';
 import type { SceneDefinition } from '../SceneDefinition';
 import {
@@ -58,20 +58,17 @@ function drawWindowFrame(): Shape[] {
 }
 
 function drawDroplets(bounds: Bounds): Shape[] {
-  const points = scatterPoints(bounds, 13);
+  const points = scatterPoints(bounds, 16);
+  const droplets = points.map(([x, y], index) =>
+    traceEllipse(x, y, 1.8 + (index % 3) * 0.6, 2.2 + (index % 3)),
+  );
   return [
+    fillPath(droplets.join(''), '#BFE2FA', 0.2),
     strokePath(
-      points
-        .map(([x, y], index) => formatPath`M${x} ${y}q1.5 -8 0 ${-10 - (index % 3) * 12}`)
-        .join(''),
-      '#BFE2FA',
-      1.4,
-      0.1,
-    ),
-    fillPath(
-      points.map(([x, y]) => formatPath`M${x} ${y - 4}c5 8 -5 8 0 0Z`).join(''),
-      '#CDEBFF',
-      0.5,
+      points.map(([x, y]) => formatPath`M${x - 1} ${y + 1}q1 1.2 2 0`).join(''),
+      '#E6F5FF',
+      0.7,
+      0.6,
     ),
   ];
 }

@@ -94,7 +94,7 @@ export const roseGarden: SceneDefinition = {
       traceCypress(22, 430, 92) + traceCypress(54, 430, 66) + traceCypress(376, 430, 84),
       '#3A1A2A',
     ),
-    drawGround([426, 426], '#38242A', '#221A1C'),
+    drawGround([426, 426], '#4E3238', '#1F221C'),
     transformShapes({ x: 158, y: 428 }, drawFountain()),
     fillPath('M280 426H318L350 550H170Z', createVerticalGradient(426, 490, '#C4787A', '#4A2A32')),
     transformShapes({ x: 296, y: 456, scale: 1.12 }, drawRoseArch()),

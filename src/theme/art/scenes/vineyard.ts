@@ -108,7 +108,8 @@ export const vineyard: SceneDefinition = {
     drawGround([404, 404], '#A8505A', '#58253A'),
     ...drawCropRows(186, 406, ['#5E4A3C', '#27301F'], ['#A08A4E', '#4E6030']),
     ...drawGrapevine(),
-    transformShapes({ x: 56, y: 474, scale: 1.15 }, drawWineBarrel()),
+    drawGround([458, 462, 474, 478, 470, 464], '#2E1620', '#1F1118'),
+    transformShapes({ x: 52, y: 468, scale: 1.1 }, drawWineBarrel()),
     strokePath('M0 118Q20 130 40 124T78 116', '#5A3226', 2.4),
     fillPath(
       traceLobedLeaf([70, 117], 15, 100, 50) + traceLobedLeaf([6, 124], 17, 170, 50),

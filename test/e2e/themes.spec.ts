@@ -1,0 +1,35 @@
+import { expect, test } from './support/fixtures';
+
+test('a free user previews a theme with their own counter and is led to Premium', async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice({ data: 'couple', path: '/themes' });
+
+  await page.getByRole('button', { name: 'Sakura, needs Premium' }).tap();
+  await expect(page.getByRole('button', { name: /^982 days together/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Unlock with Premium' }).tap();
+
+  await expect(page).toHaveURL('/premium');
+});
+
+test('a theme applied with Premium is on Home after a restart', async ({ openDevice }) => {
+  const device = await openDevice({ data: 'couple', isPremium: true });
+  const { page } = device;
+  await page.getByRole('button', { name: 'Settings' }).tap();
+  await page.getByRole('button', { name: /^Theme/ }).tap();
+  await page.getByRole('button', { name: 'Sakura' }).tap();
+  await page.getByRole('button', { name: 'Use this theme' }).tap();
+  await expect(page).toHaveURL('/');
+
+  await device.restartApp();
+
+  await expect(page.getByTestId('scene-teahouse')).toBeVisible();
+});
+
+test('nothing on Home animates under Reduce Motion', async ({ openDevice }) => {
+  const { page } = await openDevice({ data: 'full', reducedMotion: true });
+
+  await expect(page.getByTestId('floating-hearts')).toBeVisible();
+
+  await expect.poll(() => page.evaluate(() => document.getAnimations().length)).toBe(0);
+});

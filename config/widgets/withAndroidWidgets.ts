@@ -34,12 +34,16 @@ function getResourceName(name: WidgetName, field: 'name' | 'description'): strin
   return `widget_${name.toLowerCase()}_${field}`;
 }
 
-function buildWidgetConfig(name: WidgetName): Widget {
+/** `previewImage` is absolute, because the dev project extends this config from another directory. */
+function buildWidgetConfig(
+  name: WidgetName,
+): Omit<Widget, 'previewImage'> & { previewImage: string } {
   return {
     ...WIDTH_BY_NAME[name],
     name,
     label: `@string/${getResourceName(name, 'name')}`,
     description: ENGLISH_PICKER_TEXT[name].description,
+    previewImage: path.join(__dirname, '../../assets/widgets', `${name}.png`),
     minHeight: '110dp',
     targetCellHeight: 2,
     resizeMode: 'horizontal|vertical',

@@ -15,12 +15,14 @@ import { WidgetPreview } from './WidgetPreview';
 
 const SMALL_WIDGET_NAMES: readonly WidgetName[] = ['NextReunionWidget', 'NextPlanWidget'];
 const MEDIUM_WIDGET_WIDTH = 330;
+const MIN_FOOTER_ROW_WIDTH = 280;
 
 export function WidgetCard({ name, data }: { name: WidgetName; data: WidgetData }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const availableWidth = useWindowDimensions().width - 2 * (spacing.page + spacing.lg);
+  const isStacked = isLargeText || availableWidth < MIN_FOOTER_ROW_WIDTH;
   const scale = Math.min(1, availableWidth / MEDIUM_WIDGET_WIDTH);
   const width = SMALL_WIDGET_NAMES.includes(name) ? WIDGET_SIDE : MEDIUM_WIDGET_WIDTH;
   return (
@@ -36,8 +38,8 @@ export function WidgetCard({ name, data }: { name: WidgetName; data: WidgetData 
       >
         <WidgetPreview data={data} width={width * scale} height={WIDGET_SIDE * scale} />
       </LinearGradient>
-      <View style={[styles.footer, isLargeText && styles.stackedFooter]}>
-        <View style={[styles.description, !isLargeText && styles.flexible]}>
+      <View style={[styles.footer, isStacked && styles.stackedFooter]}>
+        <View style={[styles.description, !isStacked && styles.flexible]}>
           <Text variant="subheading" role="heading">
             {t(`widgets.picker.${name}.name`)}
           </Text>

@@ -31,7 +31,7 @@ export function buildCountdownLayout(
     createFlexibleColumn([]),
     createRow([numeral, createText(content.unit, 'caption')], { align: 'baseline', gap: 5 }),
     createFlexibleColumn([]),
-    createText(content.title, 'title'),
+    createText(content.title, 'title', { size: 13 }),
     createText(content.dateText, 'caption'),
   ]);
 }
@@ -86,7 +86,7 @@ export function buildBoardLayout(
     ),
   );
   return createFlexibleColumn([
-    createHeader(createText(content.title, 'serif'), createLogo(theme, 30)),
+    createHeader(createText(content.title, 'serif', { lineCount: 2 }), createLogo(theme, 30)),
     createFlexibleColumn([]),
     createRow(columns, { gap: STATISTIC_GAP }),
   ]);

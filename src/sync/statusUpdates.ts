@@ -1,8 +1,8 @@
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { combineUnsubscribes, observeInputs } from '../store/subscriptions';
 import { isCallObsolete } from './calls/callDispatcher';
-import type { SyncContext, TimeTicks } from './SyncContext';
 import { listQueuedIds } from './session/uploadQueue';
+import type { SyncContext, TimeTicks } from './SyncContext';
 
 function hasPendingChanges(context: SyncContext): boolean {
   if (!context.store.pairing.getState().membership) return false;

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -15,6 +17,11 @@ export function FirstSyncProgress() {
       headline={t('pairing.firstSync.headline')}
       message={t(isOnline ? 'pairing.firstSync.message' : 'pairing.firstSync.offlineMessage')}
     >
+      {isOnline && !progress && (
+        <View>
+          <LoadingIndicator />
+        </View>
+      )}
       {progress && (
         <>
           <ProgressBar

@@ -17,6 +17,7 @@ interface PairingLayoutProps {
   /** Defaults to a close button. */
   header?: ReactNode;
   footer?: ReactNode;
+  background?: ReactNode;
   children?: ReactNode;
 }
 
@@ -27,11 +28,17 @@ export function PairingLayout({
   isCentered = false,
   header = <ScreenHeader navigation="close" />,
   footer,
+  background,
   children,
 }: PairingLayoutProps) {
   const isCompact = useIsCompactLayout();
   return (
-    <Screen header={header} footer={footer} contentStyle={isCentered && styles.centered}>
+    <Screen
+      header={header}
+      footer={footer}
+      background={background}
+      contentStyle={isCentered && styles.centered}
+    >
       {(isCentered || !isCompact) && <PairingRings state={rings} />}
       <View aria-live="polite" style={styles.heading}>
         <AccentHeadline text={headline} variant={isCompact ? 'heading' : 'title'} align="center" />

@@ -8,7 +8,6 @@ import { useAppStore } from '../../hooks/useAppStore';
 import type { PairingNotice } from '../../store/pairingState';
 import { selectConflictingStartDate } from '../../sync/pairing/startDateChoice';
 import { usePairingLinkListener } from './linkedCode';
-import { PairingRings } from './PairingRings';
 import { StartDateOptions } from './StartDateOptions';
 import { useDismissNotice, useIsStartDateUndecided, usePairingState } from './usePairing';
 
@@ -46,10 +45,7 @@ function NoticeSheet({ notice }: { notice: Exclude<PairingNotice, 'inviteExpired
       onClose={closeSheet}
       footer={<Button label={t('common.continue')} onPress={closeSheet} />}
     >
-      <PairingRings state={notice === 'paired' ? 'joined' : 'apart'} />
-      <Text tone="muted" align="center">
-        {t(`pairing.notices.${notice}.message`)}
-      </Text>
+      <Text tone="muted">{t(`pairing.notices.${notice}.message`)}</Text>
     </Sheet>
   );
 }

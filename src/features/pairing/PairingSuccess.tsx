@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { SpriteLayer } from '../../components/art/SpriteLayer';
 import { Button } from '../../components/Button';
 import { Entrance } from '../../components/Entrance';
 import { FeaturedCard } from '../../components/FeaturedCard';
@@ -9,9 +11,19 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useLocale';
+import { useTheme } from '../../hooks/useTheme';
 import { selectCouple, selectOwnName, selectPartnerName } from '../../store/selectors';
+import { listCelebrationConfetti } from '../../theme/art/particles';
+import { SCENE_BOUNDS } from '../../theme/art/sceneLayout';
 import { PairingLayout } from './PairingLayout';
 import { useDismissNotice } from './usePairing';
+
+function Confetti() {
+  const theme = useTheme();
+  const { width } = useWindowDimensions();
+  const sprites = useMemo(() => listCelebrationConfetti(theme), [theme]);
+  return <SpriteLayer sprites={sprites} scale={width / SCENE_BOUNDS.width} />;
+}
 
 function CoupleCard() {
   const { t } = useTranslation();
@@ -48,6 +60,7 @@ export function PairingSuccess() {
       rings="joined"
       headline={t('pairing.success.headline')}
       message={t('pairing.notices.paired.message')}
+      background={<Confetti />}
       header={<ScreenHeader navigation="close" onNavigate={finishPairing.run} />}
       footer={<Button label={t('pairing.success.continue')} onPress={finishPairing.run} />}
     >

@@ -4,13 +4,13 @@ import type { Backend } from '../../services/Backend';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Row } from '../../store/rowStorage';
 import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
-import { isPairDeletion, type QueuedCall } from './callQueue';
 import { isMemberOf } from '../membership';
 import { requireBackend } from '../requireBackend';
 import { createRetryingTask } from '../retryingTask';
-import type { SyncContext } from '../SyncContext';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../session/uploader';
+import type { SyncContext } from '../SyncContext';
 import { withTimeout } from '../withTimeout';
+import { isPairDeletion, type QueuedCall } from './callQueue';
 
 /** Refusals that a retry cannot change. Keeping such a call would block the calls behind it. */
 const PERMANENT_ERROR_CODES: readonly ServerErrorCode[] = [

@@ -3,10 +3,10 @@ import { COUPLE_RECORD_ID } from '../../domain/records';
 import type { Backend } from '../../services/Backend';
 import type { AppStore } from '../../store/appStore';
 import type { PairCipher } from '../encryption';
-import { attemptPairing, type PairingOptions, type PairingResult } from './pairingAttempt';
-import type { SyncContext } from '../SyncContext';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../session/uploader';
+import type { SyncContext } from '../SyncContext';
 import { withTimeout } from '../withTimeout';
+import { attemptPairing, type PairingOptions, type PairingResult } from './pairingAttempt';
 
 /** A joiner needs these two records even if the creator's device never connects again. */
 async function uploadCoupleAndProfile(

@@ -1,9 +1,9 @@
-import { acceptInvitation, createInvitation } from './invitation';
 import { leavePair } from '../membership';
+import type { SyncContext } from '../SyncContext';
+import { acceptInvitation, createInvitation } from './invitation';
 import type { PairingOptions, PairingResult } from './pairingAttempt';
 import { chooseStartDate, type StartDateSource } from './startDateChoice';
 import { eraseStory, markStoryAsPaired, startNewStory } from './storyHistory';
-import type { SyncContext } from '../SyncContext';
 
 /** Changes run one at a time. Only `createInvitation` and `joinPair` need the network. */
 export interface PairingActions {

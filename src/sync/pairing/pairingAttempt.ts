@@ -7,10 +7,10 @@ import { StorageWriteError } from '../../store/storeErrors';
 import { dispatchPairDeletions } from '../calls/callDispatcher';
 import type { PairCipher } from '../encryption';
 import { deleteStaleSecrets, hasPartnerData, leavePair } from '../membership';
-import { derivePairCipher, savePairKey } from './pairSecrets';
 import { requireBackend } from '../requireBackend';
-import type { SyncContext } from '../SyncContext';
 import { enqueueAllRecords } from '../session/uploadQueue';
+import type { SyncContext } from '../SyncContext';
+import { derivePairCipher, savePairKey } from './pairSecrets';
 
 export type PairingFailureReason =
   | 'invalidCode'

@@ -1,14 +1,14 @@
 import { isLiveRecord, type RecordVersion } from '../../domain/records';
 import type { RecordDocument } from '../../services/SyncTransport';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { advanceCursor, getResumeTimeMs } from './cursor';
 import { isMemberOf, updateMembership } from '../membership';
 import { mergeRecord } from '../merge';
 import { applyPartnerProfile } from '../pairing/partnerIdentity';
-import { splitIntoChunks } from '../splitIntoChunks';
 import { adoptStartDateUnlessConflicting, holdPartnerCouple } from '../pairing/startDateChoice';
+import { splitIntoChunks } from '../splitIntoChunks';
 import { subscribeWithRetry } from '../subscribeWithRetry';
 import type { SessionContext } from '../SyncContext';
+import { advanceCursor, getResumeTimeMs } from './cursor';
 
 /** Small enough that decrypting one chunk does not delay input noticeably. */
 const CHUNK_SIZE = 50;

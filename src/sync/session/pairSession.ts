@@ -1,15 +1,15 @@
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Membership } from '../../store/pairingState';
 import { combineUnsubscribes } from '../../store/subscriptions';
-import { startDownloader } from './downloader';
 import { isMemberOf, leavePair } from '../membership';
-import { startPairListener } from './pairListener';
 import { loadPairCipher } from '../pairing/pairSecrets';
 import { requireBackend } from '../requireBackend';
 import { restartOnChange } from '../restartOnChange';
 import { createRetryingTask } from '../retryingTask';
 import type { SessionContext, SyncContext } from '../SyncContext';
 import { DISCONNECTED_STATUS } from '../syncStatus';
+import { startDownloader } from './downloader';
+import { startPairListener } from './pairListener';
 import { startUploader } from './uploader';
 
 export type SessionTarget = Pick<Membership, 'pairId' | 'uid'>;

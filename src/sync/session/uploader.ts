@@ -5,8 +5,8 @@ import { combineUnsubscribes } from '../../store/subscriptions';
 import { createRetryingTask } from '../retryingTask';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { SessionContext } from '../SyncContext';
-import { acknowledgeRecords, getQueuedRecord, listQueuedIds } from './uploadQueue';
 import { withTimeout } from '../withTimeout';
+import { acknowledgeRecords, getQueuedRecord, listQueuedIds } from './uploadQueue';
 
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 20 * SECOND_MS;
 

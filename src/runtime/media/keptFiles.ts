@@ -1,8 +1,7 @@
-import { base64 } from '@scure/base';
 import type { Services } from '../../services/Services';
 import { createSerialQueue } from '../../store/serialQueue';
 import { throwStorageWriteError } from '../../store/storeErrors';
-import { decryptBytes, encryptBytes, KEY_BYTE_COUNT } from '../../sync/byteEncryption';
+import { createMediaKey, decryptMedia, encryptMedia } from './mediaCipher';
 
 /** Kept media, one file per record. The device key encrypts it, so it outlives the pair key. */
 export interface KeptFiles {
@@ -22,12 +21,12 @@ export function createKeptFiles({
   const runSerially = createSerialQueue();
 
   /** Runs serially, so that two first uses do not each create a key. */
-  function ensureDeviceKey(): Promise<Uint8Array> {
+  function ensureDeviceKey(): Promise<string> {
     return runSerially(async () => {
       const storedKey = await keyStore.getSecret('deviceKey');
-      if (storedKey !== null) return base64.decode(storedKey);
-      const key = random.getRandomBytes(KEY_BYTE_COUNT);
-      await keyStore.setSecret('deviceKey', base64.encode(key));
+      if (storedKey !== null) return storedKey;
+      const key = await createMediaKey(random);
+      await keyStore.setSecret('deviceKey', key);
       return key;
     });
   }
@@ -37,14 +36,14 @@ export function createKeptFiles({
     deleteKeptFile: (recordId) => files.deleteFile(files.getUri('kept', recordId)),
 
     async saveKeptFile(recordId, bytes) {
-      const encryptedBytes = encryptBytes(bytes, await ensureDeviceKey(), random);
+      const encryptedBytes = await encryptMedia(bytes, await ensureDeviceKey(), random);
       const partialUri = files.getUri('temporary', `${recordId}.partial`);
       await files.writeFile(partialUri, encryptedBytes).catch(throwStorageWriteError);
       await files.moveFile(partialUri, files.getUri('kept', recordId));
     },
 
     async readKeptFile(recordId) {
-      return decryptBytes(
+      return decryptMedia(
         await files.readFile(files.getUri('kept', recordId)),
         await ensureDeviceKey(),
       );

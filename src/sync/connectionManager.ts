@@ -21,7 +21,7 @@ type ConnectedTask = (connection: PairConnection) => Promise<void>;
 /** Decides when the client uses the network: online, and in the foreground or in `syncOnce`. */
 export interface ConnectionManager {
   startConnecting: () => Unsubscribe;
-  /** Connects until both directions are complete and `whileConnected` has run, or until a timeout. */
+  /** Connects, uploads, downloads, runs `whileConnected` and disconnects, within a timeout. */
   syncOnce: (whileConnected?: ConnectedTask) => Promise<SyncOutcome>;
 }
 

@@ -23,7 +23,7 @@ function listRemovableIds({ services, store }: SyncContext): string[] {
     .map(({ id }) => id);
 }
 
-/** A document's deletion is queued before its row is removed, so no crash leaves it on the server. */
+/** The deletion is queued before the row is removed, so no crash leaves a document behind. */
 async function removeExpiredRecords(context: SyncContext): Promise<void> {
   const { store, calls } = context;
   const expiredIds = new Set(listRemovableIds(context));

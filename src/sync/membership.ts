@@ -52,7 +52,7 @@ export async function endMembership(
   await calls.removeCalls((queuedCall) => !isPairDeletion(queuedCall));
 }
 
-/** Like `endMembership`, and queues the deletion of the pair first, so that no crash can skip it. */
+/** Like `endMembership`, but first queues `deletePair`, so that no crash can skip it. */
 export async function leavePair(
   context: SyncContext,
   notice: PairingNotice | null = null,

@@ -20,7 +20,7 @@ export function mergeRecord(
     return isRemovable(remoteRecord, nowMs) ? null : { record: remoteRecord, isPending: false };
   }
   if (!isNewerVersion(remoteRecord, localRecord)) return null;
-  // This uid's document may hold the replaced version. Uploading the winner overwrites it, so that
+  // This uid's document may hold the replaced version. Uploading the new one overwrites it, so that
   // edited or deleted content does not stay on the server. The partner's profile has no such copy.
   return { record: remoteRecord, isPending: remoteRecord.type !== 'profile' };
 }

@@ -21,7 +21,7 @@ export interface SyncClient extends Pick<ConnectionManager, 'syncOnce'> {
   pairing: PairingActions;
   /** Call it once all rows are loaded. Expiry is checked at each change of `time`. */
   startSync: (time: TimeTicks) => Promise<Unsubscribe>;
-  /** Resolves once `call` is persisted. Does nothing without a pair. Save an event's record first. */
+  /** Persists `call`, or does nothing without a pair. An event's record must be saved first. */
   enqueueCall: (call: Exclude<Call, { name: 'deleteRecord' | 'deletePair' }>) => Promise<void>;
   /** Returns `null` without a pair. */
   getMatchFlag: (subject: MatchSubject) => Promise<string | null>;

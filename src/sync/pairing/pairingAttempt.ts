@@ -64,7 +64,7 @@ async function findFailedPrecondition(
   return (await services.network.isOnline()) ? null : 'offline';
 }
 
-/** The last write starts the membership. After a crash before it, the device is simply unpaired. */
+/** The last write starts the membership. A crash before it leaves the device without a pair. */
 async function startMembership(
   context: SyncContext,
   code: string,

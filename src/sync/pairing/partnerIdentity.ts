@@ -22,7 +22,7 @@ function adoptFormerDeviceIds(store: AppStore, pairId: string, profile: Profile)
 
 /**
  * Lists the partner's earlier devices in this device's profile. A story has two users, so each
- * device in it that is not this user's is the partner's, even one that this device never paired with.
+ * device that is not this user's is the partner's, even one that this device never paired with.
  */
 async function publishFormerPartnerDeviceIds(store: AppStore, newDeviceId: string): Promise<void> {
   const ownProfile = selectOwnProfile(store);

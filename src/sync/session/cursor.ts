@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../domain/durations';
 
 /**
  * A listener resumes before the latest stored document, because `syncedAt` is a write's request
- * time and not its commit time. It reads one writer's documents, and one writer's requests commit in
+ * time and not its commit time. It reads the documents of one writer, whose requests commit in
  * order except around a reconnection, so the overlap can also be limited by count. Without that
  * limit, each launch after a bulk upload would read the whole upload again.
  */

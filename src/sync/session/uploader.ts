@@ -50,7 +50,7 @@ export function startUploader(context: SessionContext): Unsubscribe {
     return refusals;
   }
 
-  /** A refused row stays queued and causes a retry, after every other row has had its turn. */
+  /** A refused row stays queued and causes a retry, after every other row has been sent. */
   async function uploadQueuedRecords(signal: AbortSignal): Promise<void> {
     const refusals: unknown[] = [];
     for (const recordIds of splitIntoChunks(listQueuedIds(context), BATCH_SIZE)) {

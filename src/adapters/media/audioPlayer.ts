@@ -21,7 +21,8 @@ function runPlayer(
   let phase: 'loading' | 'starting' | 'playing' = 'loading';
 
   async function startPlayer(): Promise<void> {
-    if (startMs > 0) await player.seekTo(startMs / SECOND_MS);
+    // On iOS the default tolerances are infinite.
+    if (startMs > 0) await player.seekTo(startMs / SECOND_MS, 0, 0);
     if (!signal.aborted) player.play();
   }
 

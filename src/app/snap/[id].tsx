@@ -1,0 +1,1 @@
+export { SnapScreen as default } from '../../features/media/viewer/SnapScreen';

@@ -18,6 +18,7 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, { appOrigin: string }>({
   appOrigin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
       const { origin, stopServer } = await startStaticServer(WEB_BUILD_DIRECTORY);
       await provide(origin);

@@ -1,6 +1,6 @@
+import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
-import path from 'node:path';
 import { SCREENSHOT_DIRECTORY } from '../../../dev/scripts/paths';
 import type { Device } from '../../e2e/support/device';
 import { waitForStableLayout } from './stableLayout';

@@ -15,7 +15,7 @@ export const LIQUID_SIZE = 22;
 export const WAVE_BOUNDS: Bounds = { x: 0, y: 0, width: 2 * LIQUID_SIZE, height: LIQUID_SIZE };
 
 /** The distance from the top of the liquid's square to the top of the wave, indexed by level. */
-export const WAVE_OFFSETS = [21, 14, 11, 8.2, 5.4, 0];
+export const WAVE_OFFSETS = [22, 14, 11, 8.2, 5.4, 0];
 
 const WAVE_PATH = 'M0 1q5.5 -1.7 11 0t11 0t11 0t11 0V22H0Z';
 /** Counter-clockwise, so that the clockwise heart is a hole in it. */
@@ -49,7 +49,12 @@ export function drawHeartMask(colors: ThemeColors, isFull: boolean): Shape[] {
       strokePath(HEART_PATH, colors.accentSecondary, 0.16, 0.8),
     ]),
     ...drawHeartOutline(colors.accent),
-    strokePath('M-8 -3.6C-8 -5.5 -6.8 -6.8 -5 -6.9', WHITE, 0.55, 0.55),
+    strokePath(
+      'M-8 -3.6C-8 -5.5 -6.8 -6.8 -5 -6.9',
+      mixColors(colors.accent, WHITE, 0.7),
+      0.5,
+      0.85,
+    ),
     ...(isFull ? [fillPath(sparkles, colors.accentSecondary)] : []),
   ];
 }

@@ -6,7 +6,8 @@ import { spacing } from '../../theme/tokens';
 
 export const TILE_GAP = spacing.md;
 
-const MAX_ART_SIZE = 170;
+/** Leaves room for the feed on a short screen. */
+const MAX_ART_HEIGHT_RATIO = 0.17;
 
 interface ArtTileProps {
   label: string;
@@ -17,9 +18,9 @@ interface ArtTileProps {
 
 /** One of two tiles that share the width of the screen. */
 export function ArtTile({ label, caption, onPress, renderArt }: ArtTileProps) {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const tileWidth = (width - 2 * spacing.page - TILE_GAP) / 2;
-  const artSize = Math.min(Math.floor(tileWidth - 2 * spacing.md), MAX_ART_SIZE);
+  const artSize = Math.floor(Math.min(tileWidth - 2 * spacing.md, height * MAX_ART_HEIGHT_RATIO));
   return (
     <Card label={label} onPress={onPress} style={styles.tile}>
       {renderArt(artSize)}

@@ -61,7 +61,7 @@ export function drawVase(flowerCount: number, colors: ThemeColors): Shape[] {
   return [
     ...(flowerCount === 0 ? emptyContents : drawFoliage(flowerCount)),
     fillPath(GLASS, colors.accentSecondary, 0.1),
-    fillPath(WATER, '#8CCDEB', 0.35),
+    fillPath(WATER, '#7FD0F5', 0.5),
     strokePath(GLASS, colors.accentSecondary, 1.8),
     strokePath('M83 164C78 171 77 178 80 184', '#FFFFFF', 2.4, 0.6),
     strokePath('M87 149Q100 143 113 149', colors.accentSecondary, 2.4),

@@ -5,21 +5,30 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
 import { nudgeFieldsSchema } from '../../../domain/nudges';
 import { MAX_NOTE_LENGTH } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useTextStyle } from '../../../hooks/useTextStyle';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
+import { SnapButton } from '../../media/snap/SnapButton';
+import { VoiceButton } from '../../media/voice/VoiceButton';
+import { VoicePanel } from '../../media/voice/VoicePanel';
 import { SendFlowerSheet } from '../flowers/SendFlowerSheet';
 import { useSendTap } from '../useSendTap';
 import { Suggestions } from './Suggestions';
 
+/** The screen width, in multiples of the font size, from which the long placeholder fits. */
+const MIN_WIDTH_EM = 24;
+
 export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
   const { t } = useTranslation();
   const { partner } = useRuntime();
+  const { fontSize = 0 } = useTextStyle('body', { maxScale: 1.5 });
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_EM * fontSize;
   const [isFlowerSheetOpen, setIsFlowerSheetOpen] = useState(false);
   const [isComposing, setIsComposing] = useState(false);
   const { control, handleSubmit, reset, setValue } = useForm({
@@ -46,6 +55,7 @@ export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
 
   return (
     <>
+      <VoicePanel />
       {isComposing && !hasText && <Suggestions onSelect={(text) => setValue('text', text)} />}
       <View style={styles.row}>
         {!hasText && (
@@ -55,19 +65,21 @@ export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
             onPress={() => setIsFlowerSheetOpen(true)}
           />
         )}
+        {!hasText && <SnapButton />}
         <FormTextField
           control={control}
           name="text"
           label={t('partner.composer.label')}
           isLabelHidden
-          placeholder={t('partner.composer.placeholder')}
+          placeholder={t(isNarrow ? 'partner.composer.label' : 'partner.composer.placeholder')}
           maxCharacters={MAX_NOTE_LENGTH}
           returnKeyType="send"
           enablesReturnKeyAutomatically
           onFocus={() => setIsComposing(true)}
           onSubmitEditing={hasText ? submitNote : undefined}
+          trailing={!hasText && <VoiceButton />}
           containerStyle={styles.field}
-          style={styles.input}
+          style={[styles.input, { fontSize }]}
         />
         <IconButton
           variant="accent"
@@ -82,8 +94,13 @@ export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, marginTop: spacing.xs },
   field: { flex: 1 },
   // The field's border adds one point above and one below.
-  input: { minHeight: MIN_TARGET_SIZE - 2, paddingVertical: 0 },
+  input: {
+    minHeight: MIN_TARGET_SIZE - 2,
+    paddingVertical: 0,
+    paddingLeft: spacing.md,
+    paddingRight: 0,
+  },
 });

@@ -24,6 +24,6 @@ export function Suggestions({ onSelect }: { onSelect: (text: string) => void }) 
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.page, marginBottom: spacing.xs },
+  scrollView: { marginHorizontal: -spacing.page },
   content: { gap: spacing.sm, paddingHorizontal: spacing.page },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { FeedItem } from '../../../domain/feed';
 import type { Flower } from '../../../domain/records';
 import { spacing } from '../../../theme/tokens';
+import { MediaBubble } from '../../media/MediaBubble';
 import { FlowerNoteSheet } from '../flowers/FlowerNoteSheet';
 import { EmptyFeed } from './EmptyFeed';
 import { FlowerBubble } from './FlowerBubble';
@@ -27,7 +28,7 @@ export function Feed({ header, listRef }: FeedProps) {
       case 'flower':
         return <FlowerBubble flower={record} onPress={() => setOpenFlower(record)} />;
       case 'ephemeral':
-        return null;
+        return <MediaBubble key={record.id} media={record} />;
     }
   }
 

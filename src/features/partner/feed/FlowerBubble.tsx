@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Bubble } from '../../../components/feed/Bubble';
 import { getAgeStatus, getPendingStatus } from '../../../components/feed/statuses';
 import { FlowerHead } from '../../../components/flowers/FlowerHead';
+import { MINUTE_MS } from '../../../domain/durations';
 import type { Flower } from '../../../domain/records';
 import { useIsOwnDevice, useIsRecordPending } from '../../../hooks/usePartner';
 import { useNow } from '../../../hooks/useTime';
@@ -16,7 +17,7 @@ export function FlowerBubble({ flower, onPress }: { flower: Flower; onPress: () 
     <Bubble
       isOwn={isOwn}
       isAccented={false}
-      leading={<FlowerHead type={type} size={44} />}
+      leading={<FlowerHead type={type} size={44} shouldBloom={ageMs < MINUTE_MS} />}
       text={note || t(`partner.flowers.types.${type}`)}
       status={isPending && isOwn ? getPendingStatus(t) : getAgeStatus(isOwn, ageMs, t)}
       onPress={onPress}

@@ -42,5 +42,10 @@ export function InteractiveBouquet({ flowers, onSelect }: InteractiveBouquetProp
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xl },
+  container: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
 });

@@ -32,6 +32,7 @@ export function LiquidHeart({ level, size, rippleKey }: LiquidHeartProps) {
           scale={scale}
           periodMs={5200}
           phase={0.4}
+          elevation={0.7}
         />
         <Wave level={level} color={colors.accent} scale={scale} periodMs={3100} phase={0} />
       </View>

@@ -24,12 +24,14 @@ interface WaveProps {
   periodMs: number;
   /** The initial horizontal shift, in wavelengths. */
   phase: number;
+  /** Raises the surface, in units of the heart's coordinates. */
+  elevation?: number;
 }
 
-export function Wave({ level, color, scale, periodMs, phase }: WaveProps) {
+export function Wave({ level, color, scale, periodMs, phase, elevation = 0 }: WaveProps) {
   const shapes = useMemo(() => drawWave(color), [color]);
   const isFlowing = useShouldAnimate() && level > 0;
-  const targetOffset = WAVE_OFFSETS[level] ?? 0;
+  const targetOffset = (WAVE_OFFSETS[level] ?? 0) - elevation;
   const offset = useSharedValue(targetOffset);
   const shift = useSharedValue(phase);
 

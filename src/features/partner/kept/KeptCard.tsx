@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import type { KeptItem } from '../../../domain/keptItems';
 import { useIsOwnDevice, usePartnerName } from '../../../hooks/usePartner';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
+import { KeptMedia } from '../../media/KeptMedia';
 import { useSentDate } from '../useSentDate';
 
 export function KeptCard({ item, onRemove }: { item: KeptItem; onRemove: () => void }) {
@@ -26,6 +27,7 @@ export function KeptCard({ item, onRemove }: { item: KeptItem; onRemove: () => v
           {t('partner.kept.quote', { text: item.data.text })}
         </Text>
       )}
+      {item.type === 'ephemeral' && <KeptMedia key={item.id} media={item} />}
       <View style={styles.footer}>
         <View style={styles.status}>
           <StatusLine

@@ -31,7 +31,7 @@ export function MoodSheet({ field, onClose }: { field: MoodField; onClose: () =>
   return (
     <Sheet title={t(`partner.moods.questions.${field}`)} onClose={onClose}>
       <View style={styles.partnerRow}>
-        <MoodBadge author="partner" value={partnerValue} size={32} />
+        <MoodBadge author="partner" field={field} value={partnerValue} size={32} />
         <Text variant="callout" tone="muted" style={styles.partnerText}>
           {t('partner.moods.partnerValue', { name, value: partnerText })}
         </Text>

@@ -10,7 +10,7 @@ import type { MoodField } from '../../../domain/moods';
 import { usePartnerName } from '../../../hooks/usePartner';
 import { useIsPremium } from '../../../hooks/usePremium';
 import { useTheme } from '../../../hooks/useTheme';
-import { iconSize, spacing } from '../../../theme/tokens';
+import { iconSize, radius, spacing } from '../../../theme/tokens';
 import { MoodBadge } from './MoodBadge';
 import { MoodSheet } from './MoodSheet';
 import { useTodaysMoods } from './useTodaysMoods';
@@ -46,20 +46,18 @@ export function MoodTile({ field }: { field: MoodField }) {
         </Text>
         <View style={styles.row}>
           <View style={styles.badges}>
-            <MoodBadge author="own" value={ownValue} size={BADGE_SIZE} />
-            <MoodBadge author="partner" value={partnerValue} size={BADGE_SIZE} />
+            <MoodBadge author="own" field={field} value={ownValue} size={BADGE_SIZE} />
+            <MoodBadge author="partner" field={field} value={partnerValue} size={BADGE_SIZE} />
           </View>
-          {isMatch ? (
-            <Text variant="captionStrong" tone="highlight" maxScale={1.5}>
+          <Icon size={iconSize.sm} color={isPremium ? colors.mutedForeground : colors.highlight} />
+        </View>
+        {isMatch && (
+          <View style={[styles.tag, { backgroundColor: colors.accent }]}>
+            <Text variant="captionStrong" tone="onAccent" maxScale={1.2}>
               {t('partner.moods.match')}
             </Text>
-          ) : (
-            <Icon
-              size={iconSize.sm}
-              color={isPremium ? colors.mutedForeground : colors.highlight}
-            />
-          )}
-        </View>
+          </View>
+        )}
       </Card>
       {isSheetOpen && <MoodSheet field={field} onClose={() => setIsSheetOpen(false)} />}
     </>
@@ -70,10 +68,16 @@ const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.xs, padding: spacing.md },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
+  },
+  tag: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
   },
   badges: { flexDirection: 'row', gap: spacing.xs },
 });

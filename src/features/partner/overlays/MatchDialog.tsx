@@ -36,10 +36,10 @@ export function MatchDialog({ field, value, onClose }: MatchDialogProps) {
           <FeaturedCard style={styles.card}>
             <View style={styles.badges}>
               <Entrance index={3} style={styles.firstBadge}>
-                <MoodBadge author="own" value={value} size={BADGE_SIZE} />
+                <MoodBadge author="own" field={field} value={value} size={BADGE_SIZE} />
               </Entrance>
               <Entrance index={6}>
-                <MoodBadge author="partner" value={value} size={BADGE_SIZE} />
+                <MoodBadge author="partner" field={field} value={value} size={BADGE_SIZE} />
               </Entrance>
             </View>
             <Text variant="label" tone="highlight" align="center">

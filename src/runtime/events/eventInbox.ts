@@ -21,9 +21,11 @@ export function createEventInbox(
 ): EventInbox {
   const { setState, ...observable } = createStore<readonly PairEvent[] | null>(() => null);
 
+  /** Listening starts after the stored records are downloaded, so a backlog is one batch. */
   function selectSource(): EventSource | null {
-    const { connection } = syncStatus.getState();
-    return connection && { pairId: connection.pairId, backend: connection.backend };
+    const { connection, isCaughtUp } = syncStatus.getState();
+    if (!connection || !isCaughtUp) return null;
+    return { pairId: connection.pairId, backend: connection.backend };
   }
 
   function listenToSource({ pairId, backend }: EventSource): Unsubscribe {

@@ -27,6 +27,6 @@ test('import, then export', async ({ openDevice }) => {
   await captureScreen(device, 'import-unchanged');
 
   await device.navigateTo('/export');
-  await expect(page.getByText('In this export')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'In this export' })).toBeVisible();
   await captureScreen(device, 'export');
 });

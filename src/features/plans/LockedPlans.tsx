@@ -1,9 +1,9 @@
-import Heart from 'lucide-react-native/icons/heart';
+import { router } from 'expo-router';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Gift from 'lucide-react-native/icons/gift';
+import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import Plane from 'lucide-react-native/icons/plane';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

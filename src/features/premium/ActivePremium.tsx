@@ -1,5 +1,5 @@
-import { DateTime } from 'luxon';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
@@ -10,14 +10,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useFormatter } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useTheme } from '../../hooks/useTheme';
 import { useNow } from '../../hooks/useTime';
 import { selectOwnName, selectPartnerName } from '../../store/selectors';
 import { StatusCard } from './StatusCard';
 
 function OwnGrantCard({ grant }: { grant: OwnGrant }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const now = useNow();
 
@@ -31,7 +29,7 @@ function OwnGrantCard({ grant }: { grant: OwnGrant }) {
 
   return (
     <StatusCard
-      art={<BadgeCheck size={32} strokeWidth={1.5} color={colors.highlight} />}
+      icon={BadgeCheck}
       title={t('premium.own.title')}
       message={getMessage()}
       footnote={grant.plan === 'monthly' ? t('premium.own.manage') : undefined}

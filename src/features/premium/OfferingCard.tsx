@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SketchOutline } from '../../components/SketchOutline';
 import { SpringPressable } from '../../components/SpringPressable';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { useTheme } from '../../hooks/useTheme';
 import type { Offering } from '../../services/Billing';
 import { radius, spacing } from '../../theme/tokens';
@@ -18,6 +19,7 @@ interface OfferingCardProps {
 export function OfferingCard({ offering, isSelected, onPress }: OfferingCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isStacked = useIsLargeText();
   const { plan, priceText, trialDayCount } = offering;
   const hasTrial = trialDayCount > 0;
   const surfaceStyle = isSelected
@@ -28,11 +30,11 @@ export function OfferingCard({ offering, isSelected, onPress }: OfferingCardProp
       role="radio"
       aria-checked={isSelected}
       haptic="selection"
-      style={[styles.card, surfaceStyle]}
+      style={[styles.card, !isStacked && styles.row, surfaceStyle]}
       onPress={onPress}
     >
       {isSelected && <SketchOutline />}
-      <View style={styles.description}>
+      <View style={!isStacked && styles.description}>
         <Text variant="bodyStrong">{t(`premium.plan.${plan}`)}</Text>
         <Text variant="caption" tone={hasTrial ? 'highlight' : 'muted'}>
           {hasTrial
@@ -40,7 +42,7 @@ export function OfferingCard({ offering, isSelected, onPress }: OfferingCardProp
             : t(`premium.offer.${plan}`)}
         </Text>
       </View>
-      <View style={styles.price}>
+      <View style={!isStacked && styles.price}>
         <Text variant="heading" size={22} maxScale={1.5}>
           {priceText}
         </Text>
@@ -56,8 +58,6 @@ export function OfferingCard({ offering, isSelected, onPress }: OfferingCardProp
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     minHeight: OFFERING_CARD_HEIGHT,
     paddingHorizontal: spacing.xl,
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: 1,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   description: { flex: 1 },
   price: { alignItems: 'flex-end' },
 });

@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useTheme } from '../../hooks/useTheme';
 import { StatusCard } from './StatusCard';
 
 export function PendingVerification() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const retry = useAction(useRuntime().premium.retryVerification);
   return (
     <>
       <StatusCard
-        art={<Hourglass size={32} strokeWidth={1.5} color={colors.highlight} />}
+        icon={Hourglass}
         title={t('premium.pending.title')}
         message={t('premium.pending.message')}
       />

@@ -1,20 +1,25 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FeaturedCard } from '../../components/FeaturedCard';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme/tokens';
 
 interface StatusCardProps {
-  art: ReactNode;
+  icon?: LucideIcon;
+  art?: ReactNode;
   title: string;
   message: string;
   footnote?: string;
 }
 
-export function StatusCard({ art, title, message, footnote }: StatusCardProps) {
+export function StatusCard({ icon: Icon, art, title, message, footnote }: StatusCardProps) {
+  const { colors } = useTheme();
   return (
     <View role="status" aria-live="polite" style={styles.section}>
       <FeaturedCard style={styles.card}>
+        {Icon && <Icon size={32} strokeWidth={1.5} color={colors.highlight} />}
         {art}
         <Text variant="subheading" align="center">
           {title}

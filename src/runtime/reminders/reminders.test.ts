@@ -91,6 +91,17 @@ describe('schedule', () => {
     expect(reminder?.fireAt).toBe(Date.parse('2027-01-15T09:00-05:00'));
   });
 
+  it('follows a change of locale', async () => {
+    const { services, planId } = await startWithReminders();
+    services.lifecycle.setForeground(false);
+
+    services.localization.setPreferences({ languageTags: ['en-US'] });
+    services.lifecycle.setForeground(true);
+
+    const [reminder] = await listPlanReminders(services, planId);
+    expect(reminder?.body).toContain('January 29');
+  });
+
   it('keeps a reminder that the system is late to deliver', async () => {
     const { services, planId } = await startWithReminders();
 

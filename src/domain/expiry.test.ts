@@ -12,6 +12,7 @@ describe('getMediaState', () => {
     { fields: {}, elapsedMs: 7 * DAY_MS, expected: 'expired' },
     { fields: OPENED, elapsedMs: 20 * MINUTE_MS - 1, expected: 'opened' },
     { fields: OPENED, elapsedMs: 20 * MINUTE_MS, expected: 'expired' },
+    { fields: { ...OPENED, blobKey: '' }, elapsedMs: 0, expected: 'expired' },
     { fields: { ...OPENED, kept: true }, elapsedMs: 30 * DAY_MS, expected: 'kept' },
   ])('is $expected after $elapsedMs ms', ({ fields, elapsedMs, expected }) => {
     expect(getMediaState(buildMediaData(fields), SENT_AT + elapsedMs)).toBe(expected);

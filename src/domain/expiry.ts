@@ -24,7 +24,8 @@ export function getMediaExpiresAt(media: RecordData<'ephemeral'>): number {
 
 export function getMediaState(media: RecordData<'ephemeral'>, nowMs: number): MediaState {
   if (media.kept) return 'kept';
-  if (nowMs >= getMediaExpiresAt(media)) return 'expired';
+  // The recipient erases `blobKey` at expiry, so setting the clock back changes nothing.
+  if (media.blobKey === '' || nowMs >= getMediaExpiresAt(media)) return 'expired';
   return media.openedAt === null ? 'sent' : 'opened';
 }
 

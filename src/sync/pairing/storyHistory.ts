@@ -3,22 +3,27 @@ import { selectIsPaired, selectOwnName } from '../../store/selectors';
 import { leavePair } from '../membership';
 import type { SyncContext } from '../SyncContext';
 
-/** `wasPaired` is cleared last, so that pairing still asks first if a crash leaves any row. */
-export async function eraseStory(context: SyncContext): Promise<void> {
+/** Leaves `wasPaired` set, so that pairing still asks first if a crash leaves any row. */
+async function removeStoryData(context: SyncContext): Promise<void> {
   const { services, store } = context;
   await leavePair(context);
   await store.records.removeAllRows();
   await services.files.emptyDirectory('kept');
   await store.updateSettings({ partnerNickname: '' });
   await store.device.updateValue((device) => ({ ...device, formerDeviceIds: [] }));
-  await store.pairing.resetValue();
+}
+
+export async function eraseStory(context: SyncContext): Promise<void> {
+  await removeStoryData(context);
+  await context.store.pairing.resetValue();
 }
 
 export async function startNewStory(context: SyncContext): Promise<void> {
   const { services, store } = context;
   const name = selectOwnName(store);
-  await eraseStory(context);
+  await removeStoryData(context);
   await saveOwnProfile(store, { name, timeZone: services.clock.getTimeZone() });
+  await store.pairing.resetValue();
 }
 
 export async function markStoryAsPaired(

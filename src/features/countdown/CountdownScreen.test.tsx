@@ -3,6 +3,7 @@ import { buildPlanData } from '../../../test/builders';
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { grantPremium } from '../../../test/fakes/premiumGrant';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { startOnboardedRuntime } from '../../../test/startRuntime';
 
@@ -28,7 +29,7 @@ it('offers the system settings after notification permission is refused', async 
   await renderApp(runtime, '/countdown/day-1000');
   await userEvent.press(screen.getByRole('switch', { name: 'Reminders' }));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   expect(services.links.systemSettingsOpenCount).toBe(1);
 });
@@ -43,18 +44,18 @@ it("has no sharing switch for the partner's plan", async () => {
 it('leads to Premium when a free user edits', async () => {
   const { view } = await renderPartnerPlan({ isPremium: false });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
+  await pressButton('Edit');
 
   expect(view.getPathname()).toBe('/premium');
 });
 
 it('saves the input as a private plan when the edited plan is removed', async () => {
   const { store, planId } = await renderPartnerPlan({ isPremium: true });
-  await userEvent.press(screen.getByRole('button', { name: 'Edit' }));
+  await pressButton('Edit');
   await userEvent.paste(await screen.findByLabelText('Title'), 'Opera');
   await act(() => store.deleteRecord(planId));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Keep as a private plan' }));
+  await pressButton('Keep as a private plan');
 
   expect(await screen.findByRole('heading', { name: 'Opera' })).toBeOnTheScreen();
   expect(store.records.listRecords('plan')).toMatchObject([{ data: { shared: false } }]);

@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildPlanData } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { grantPremium } from '../../../test/fakes/premiumGrant';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { startOnboardedRuntime } from '../../../test/startRuntime';
 import { MINUTE_MS } from '../../domain/durations';
@@ -17,19 +18,19 @@ async function renderPlans({
   return { ...device, view: await renderApp(device.runtime, '/plans') };
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+async function selectOption(name: string) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function fillForm(title: string) {
-  await pressControl('button', 'Add a plan');
+  await pressButton('Add a plan');
   await userEvent.paste(await screen.findByLabelText('Title'), title);
 }
 
 it('leads a free user from the lock to Premium', async () => {
   const { view } = await renderPlans({ isPremium: false });
 
-  await pressControl('button', 'Unlock with Premium');
+  await pressButton('Unlock with Premium');
 
   expect(view.getPathname()).toBe('/premium');
 });
@@ -37,7 +38,7 @@ it('leads a free user from the lock to Premium', async () => {
 it('leads to Premium when a free user with plans adds another', async () => {
   const { view } = await renderPlans({ isPremium: false, planFields: {} });
 
-  await pressControl('button', 'Add a plan');
+  await pressButton('Add a plan');
 
   expect(view.getPathname()).toBe('/premium');
 });
@@ -52,10 +53,10 @@ it('counts down each minute', async () => {
 
 it('adds a past plan to Our Story', async () => {
   const { store } = await renderPlans({ planFields: { at: '2026-12-24T19:00:00+01:00' } });
-  await pressControl('button', 'Past plans (1)');
-  await pressControl('button', 'Add to Our Story');
+  await pressButton('Past plans (1)');
+  await pressButton('Add to Our Story');
 
-  await pressControl('button', /^(Save|Add)/);
+  await pressButton('Add to Our Story');
 
   expect(await screen.findByText('In Our Story')).toBeOnTheScreen();
   expect(store.records.listRecords('moment')).toMatchObject([
@@ -69,7 +70,7 @@ describe('form', () => {
     await renderPlans();
     await fillForm(title);
 
-    await pressControl('button', 'Start the countdown');
+    await pressButton('Start the countdown');
 
     expect(await screen.findByText('Title can have up to 60 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
@@ -80,7 +81,7 @@ describe('form', () => {
     await fillForm('Picnic');
     services.storage.isFull = true;
 
-    await pressControl('button', 'Start the countdown');
+    await pressButton('Start the countdown');
 
     expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Picnic');
@@ -91,13 +92,13 @@ describe('form', () => {
     services.localization.setPreferences({ uses24HourClock: false });
     const { store } = await renderPlans({ services });
     await fillForm('Picnic');
-    await pressControl('button', /^Time/);
-    await pressControl('radio', 'AM');
-    await pressControl('radio', '12');
-    await pressControl('button', 'One minute later');
-    await pressControl('button', 'Done');
+    await pressButton(/^Time/);
+    await selectOption('AM');
+    await selectOption('12');
+    await pressButton('One minute later');
+    await pressButton('Done');
 
-    await pressControl('button', 'Start the countdown');
+    await pressButton('Start the countdown');
 
     expect(store.records.listRecords('plan')[0]?.data.at).toBe('2027-01-16T00:01:00+01:00');
   });

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import type { MediaContent } from '../../runtime/media/MediaContent';
+import { useIsAppActive } from './useIsAppActive';
 
 const BACKDROP_BLUR_RADIUS = 40;
 
@@ -20,12 +21,16 @@ interface PhotoProps {
 /** A data URI with no cache keeps the plaintext off the disk. */
 export function Photo({ content, label, fit = 'contain', onLoad, onError, style }: PhotoProps) {
   const { colors } = useTheme();
+  const isAppActive = useIsAppActive();
   const source = useMemo(
     () => ({ uri: `data:${content.mimeType};base64,${base64.encode(content.bytes)}` }),
     [content],
   );
+  const frameStyle = [styles.frame, { backgroundColor: colors.background }, style];
+
+  if (!isAppActive) return <View style={frameStyle} />;
   return (
-    <View style={[styles.frame, { backgroundColor: colors.background }, style]}>
+    <View style={frameStyle}>
       {fit === 'contain' && (
         <View aria-hidden style={styles.backdrop}>
           <Image

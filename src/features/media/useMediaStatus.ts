@@ -7,6 +7,7 @@ import { getMediaExpiresAt, getMediaState } from '../../domain/expiry';
 import type { Ephemeral } from '../../domain/records';
 import { useIsOwnDevice, useIsRecordPending, usePartnerName } from '../../hooks/usePartner';
 import { useNow } from '../../hooks/useTime';
+import { formatRoundedDuration } from '../../i18n/durationText';
 
 export function useMediaStatus({ id, data }: Ephemeral): Status {
   const { t } = useTranslation();

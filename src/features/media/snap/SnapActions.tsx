@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { playHaptic } from '../../../components/haptics';
 import type { MediaDraft } from '../../../runtime/media/mediaDraft';
-import { UploadProgress } from '../UploadProgress';
+import { LabelledProgress } from '../../backup/LabelledProgress';
 
 interface SnapActionsProps {
   draft: MediaDraft;
@@ -26,7 +26,7 @@ export function SnapActions({ draft, onSent, onReplace }: SnapActionsProps) {
     <>
       <View style={styles.primary}>
         {isSending ? (
-          <UploadProgress progress={progress} />
+          <LabelledProgress label={t('media.sending')} progress={progress} />
         ) : (
           <Button
             label={t(failure ? 'common.retry' : 'media.snap.send')}
@@ -45,4 +45,4 @@ export function SnapActions({ draft, onSent, onReplace }: SnapActionsProps) {
 }
 
 // The sheet keeps its height when the progress replaces the button.
-const styles = StyleSheet.create({ primary: { minHeight: 54, justifyContent: 'center' } });
+const styles = StyleSheet.create({ primary: { minHeight: 56, justifyContent: 'center' } });

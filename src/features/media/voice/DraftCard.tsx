@@ -10,7 +10,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { DRAFT_SOURCE_ID } from '../../../runtime/media/media';
 import type { MediaDraft } from '../../../runtime/media/mediaDraft';
 import { spacing } from '../../../theme/tokens';
-import { UploadProgress } from '../UploadProgress';
+import { LabelledProgress } from '../../backup/LabelledProgress';
 import { useAnnouncement } from '../useAnnouncement';
 import { PlayerRow } from './PlayerRow';
 
@@ -53,7 +53,7 @@ export function DraftCard({ draft, wasInterrupted }: DraftCardProps) {
         />
         <View style={styles.fill}>
           {isSending ? (
-            <UploadProgress progress={progress} />
+            <LabelledProgress label={t('media.sending')} progress={progress} />
           ) : (
             <Button
               size="compact"

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { buildMomentData } from '../../../test/builders';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -15,6 +16,12 @@ async function renderStory(momentFields: object[] = []) {
 async function enterNewTitle(title: string) {
   await pressButton('Add a moment');
   await userEvent.paste(screen.getByLabelText('Title'), title);
+}
+
+/** Presses Android's back button, or makes VoiceOver's escape gesture. */
+function goBackFromSheet(title: string) {
+  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else fireEvent(screen.getByLabelText(title), 'accessibilityEscape');
 }
 
 describe('the timeline', () => {
@@ -117,6 +124,16 @@ describe('the form', () => {
     await pressButton('Close');
 
     expect(screen.getByText('Add your first moment')).toBeOnTheScreen();
+  });
+
+  it('closes only the topmost sheet on the system back action', async () => {
+    await renderStory();
+    await pressButton('Add a moment');
+    await pressButton(/^Date/);
+
+    goBackFromSheet('Date');
+
+    expect(screen.getByRole('heading', { name: 'New moment' })).toBeOnTheScreen();
   });
 
   it('discards the input after confirmation', async () => {

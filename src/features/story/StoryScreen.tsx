@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
@@ -34,6 +34,7 @@ export function StoryScreen() {
   const [draft, setDraft] = useState<Partial<MomentFormValues> | null>(null);
   const [momentToDelete, setMomentToDelete] = useState<Moment | null>(null);
   const [savedMoment, setSavedMoment] = useState<Moment | null>(null);
+  const startEmptyDraft = useCallback(() => setDraft({}), []);
   const isEmpty = moments.length === 0;
 
   function showSavedMoment(momentId: string): void {
@@ -44,7 +45,7 @@ export function StoryScreen() {
     <>
       <Screen
         isScrollable={isEmpty}
-        header={<StoryHeader momentCount={moments.length} onAdd={() => setDraft({})} />}
+        header={<StoryHeader momentCount={moments.length} onAdd={startEmptyDraft} />}
       >
         {isEmpty &&
           (isLoaded ? <EmptyStory onSelectSuggestion={setDraft} /> : <LoadingIndicator />)}
@@ -52,7 +53,7 @@ export function StoryScreen() {
           <Timeline
             moments={moments}
             savedMoment={savedMoment}
-            onAdd={() => setDraft({})}
+            onAdd={startEmptyDraft}
             onEdit={startEditing}
             onRequestDelete={setMomentToDelete}
           />

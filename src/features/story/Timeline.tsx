@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { Moment } from '../../domain/records';
@@ -21,7 +21,12 @@ interface TimelineProps extends MomentRowHandlers {
   onAdd: () => void;
 }
 
-export function Timeline({ moments, savedMoment, onAdd, ...rowHandlers }: TimelineProps) {
+export const Timeline = memo(function Timeline({
+  moments,
+  savedMoment,
+  onAdd,
+  ...rowHandlers
+}: TimelineProps) {
   const { formatDate } = useFormatter();
   const contentStyle = useListContentStyle();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
@@ -77,7 +82,7 @@ export function Timeline({ moments, savedMoment, onAdd, ...rowHandlers }: Timeli
       contentContainerStyle={contentStyle}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   year: {

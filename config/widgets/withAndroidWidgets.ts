@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {
   AndroidConfig,
   withDangerousMod,
@@ -5,7 +6,6 @@ import {
   XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import path from 'node:path';
 import type { Widget } from 'react-native-android-widget';
 import { MINUTE_MS } from '../../src/domain/durations';
 import { WIDGET_NAMES, type WidgetName } from '../../src/domain/widgets';

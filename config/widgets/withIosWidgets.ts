@@ -1,6 +1,6 @@
-import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 import { WIDGET_NAMES } from '../../src/domain/widgets';
 import { IOS_FAMILIES_BY_NAME } from './iosFamilies';
 import { ENGLISH_PICKER_TEXT, readPickerTranslations } from './pickerText';

@@ -1,11 +1,11 @@
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
 import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { cp } from 'node:fs/promises';
-import path from 'node:path';
 
 const LIBRARY_CLASS_NAME = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
 const CLASS_NAME = 'app.twoglow.widget.LauncherImageProvider';

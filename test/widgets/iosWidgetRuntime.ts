@@ -1,9 +1,9 @@
-import { transformFileSync } from '@babel/core';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import vm from 'node:vm';
+import { transformFileSync } from '@babel/core';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
 

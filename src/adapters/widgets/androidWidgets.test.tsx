@@ -1,5 +1,5 @@
 import { AppRegistry } from 'react-native';
-import { AndroidWidget } from 'react-native-android-widget/src/AndroidWidget';
+import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidWidget';
 import { openStore } from '../../../test/openStore';
 import { listTreeValues } from '../../../test/widgets/nativeTree';
 import {
@@ -16,7 +16,7 @@ import { registerAndroidWidgetHandler } from './androidWidgetHandler';
 import { widgets } from './widgets.android';
 
 // Replaces only the native module, so that the library's own tree builder runs.
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: { getWidgetInfo: jest.fn(), drawWidgetById: jest.fn() },
 }));
 

@@ -10,8 +10,6 @@ import { selectWidgetSources } from './widgetSources';
 
 /** Exceeds the animations that follow a save or the first frame. */
 export const WIDGET_DEBOUNCE_MS = 1000;
-/** Small enough that building one batch does not delay input noticeably. */
-const ENTRY_BATCH_SIZE = 4;
 
 export interface WidgetUpdater {
   /** Refreshes the widgets after each change of their inputs. All rows must be loaded. */
@@ -22,16 +20,14 @@ export interface WidgetUpdater {
   loadSnapshot: () => Promise<WidgetSnapshot>;
 }
 
-/** Returns to the event loop between batches. */
+/** Returns to the event loop after each entry, so that a long timeline does not block input. */
 async function collectEntries(
   entries: Iterable<WidgetTimelineEntry>,
 ): Promise<WidgetTimelineEntry[]> {
   const timeline = [];
   for (const entry of entries) {
     timeline.push(entry);
-    if (timeline.length % ENTRY_BATCH_SIZE === 0) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-    }
+    await new Promise((resolve) => setTimeout(resolve, 0));
   }
   return timeline;
 }
@@ -62,7 +58,9 @@ export function createWidgetUpdater(core: RuntimeCore): WidgetUpdater {
     if (shallow(inputs, publishedInputs)) return;
     const { now } = time.getState();
     const entries = generateWidgetTimeline(sources, now, widgets.timelineDayCount);
-    await widgets.updateWidgets(await collectEntries(entries));
+    // Android's one-day timeline must use no timer, because timers are suspended in the background.
+    const timeline = widgets.timelineDayCount > 1 ? await collectEntries(entries) : [...entries];
+    await widgets.updateWidgets(timeline);
     publishedInputs = inputs;
   }
 

@@ -34,3 +34,8 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
   css: { keyframes: (frames: object) => frames, create: (styles: object) => styles },
 }));
+
+// Metro bundles the source, in which the gesture callbacks are still recognisable as worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

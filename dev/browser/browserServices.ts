@@ -13,6 +13,7 @@ import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { keyStore } from './keyStore';
 import { localization } from './localization';
+import { mediaServices } from './mediaServices';
 import { createBrowserNotifications } from './notifications';
 import { shareSheet } from './shareSheet';
 import { widgets } from './widgets';
@@ -20,6 +21,7 @@ import { widgets } from './widgets';
 /** Returns the production adapters that work in a browser, and a browser adapter for the rest. */
 export function createBrowserServices(): Omit<Services, 'loadBackend'> {
   return {
+    ...mediaServices,
     backgroundScheduler,
     billing: unavailableBilling,
     clipboard,

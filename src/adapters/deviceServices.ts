@@ -10,6 +10,7 @@ import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { localization } from './localization';
 import { logger } from './logger';
+import { mediaServices } from './media/mediaServices';
 import { network } from './network';
 import { createNotifications } from './notifications';
 import { random } from './random';
@@ -20,6 +21,7 @@ import { widgets } from './widgets/widgets';
 /** Returns the services that iOS and Android provide. */
 export function createDeviceServices(): Omit<Services, 'loadBackend'> {
   return {
+    ...mediaServices,
     backgroundScheduler,
     billing: unavailableBilling,
     clipboard,

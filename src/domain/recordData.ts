@@ -1,3 +1,4 @@
+import { MAX_LEVEL } from './waveform';
 import { z } from 'zod';
 import { emojiSchema, nameSchema, noteSchema, titleSchema } from './text';
 
@@ -89,10 +90,12 @@ export const recordDataSchemas = {
     kind: z.enum(['photo', 'voice']),
     mimeType: z.string(),
     blobRef: z.string(),
-    /** The base64 key of the blob. Empty once the media is kept. */
+    /** The base64 key of the blob. Empty once the media is kept, or has expired after opening. */
     blobKey: z.string(),
     /** 0 for a photo. */
     durationSec: z.number().min(0).max(MAX_VOICE_DURATION_SEC),
+    /** The levels of a voice note, at equal intervals. */
+    waveform: z.array(z.int().min(0).max(MAX_LEVEL)).optional(),
     sentAt: timestampSchema,
     openedAt: timestampSchema.nullable(),
     /** `null` until the media is opened. */

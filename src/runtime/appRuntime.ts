@@ -7,6 +7,7 @@ import { startBackgroundRegistration } from './backgroundRefresh';
 import { createBackup, type Backup } from './backup/backup';
 import { createEventNotifier, type EventNotifier } from './events/eventNotifier';
 import { createKeptFiles } from './media/keptFiles';
+import { createMedia, type Media } from './media/media';
 import { startMatchDetection } from './partner/matchDetection';
 import { createPartnerCommands, type PartnerCommands } from './partner/partnerCommands';
 import { createPremium, type Premium } from './premium/premium';
@@ -22,6 +23,7 @@ export interface AppRuntime extends RuntimeCore {
   partner: PartnerCommands;
   notifier: EventNotifier;
   widgets: WidgetUpdater;
+  media: Media;
   backup: Backup;
   /** Opens the store, loads every row and starts the subscribers, once. */
   startRuntime: () => Promise<void>;
@@ -41,6 +43,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const notifier = createEventNotifier(core, sync);
   const widgets = createWidgetUpdater(core);
   const keptFiles = createKeptFiles(services);
+  const media = createMedia(core, sync, keptFiles);
   const backup = createBackup(core, sync, keptFiles);
   const unsubscribes: Unsubscribe[] = [];
 
@@ -50,6 +53,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     await services.files.emptyDirectory('temporary');
     unsubscribes.push(
       await sync.startSync(time),
+      await media.startMedia(),
       time.startTicking(),
       startProfileTimeZoneUpdates(core),
       premium.startPremium(),
@@ -79,6 +83,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     partner,
     notifier,
     widgets,
+    media,
     backup,
     startRuntime,
     stopRuntime: combineUnsubscribes(unsubscribes),

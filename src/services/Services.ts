@@ -1,4 +1,6 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { AudioPlayer } from './AudioPlayer';
+import type { AudioRecorder } from './AudioRecorder';
 import type { BackendLoader } from './Backend';
 import type { BackgroundScheduler } from './BackgroundScheduler';
 import type { Billing } from './Billing';
@@ -13,12 +15,15 @@ import type { Localization } from './Localization';
 import type { Logger } from './Logger';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { Notifications } from './Notifications';
+import type { Photos } from './Photos';
 import type { RandomSource } from './RandomSource';
 import type { ShareSheet } from './ShareSheet';
 import type { Widgets } from './Widgets';
 
 /** Every platform and server capability of the app. An entry point supplies the implementations. */
 export interface Services {
+  audioPlayer: AudioPlayer;
+  audioRecorder: AudioRecorder;
   backgroundScheduler: BackgroundScheduler;
   billing: Billing;
   clipboard: Clipboard;
@@ -34,6 +39,7 @@ export interface Services {
   logger: Logger;
   network: NetworkMonitor;
   notifications: Notifications;
+  photos: Photos;
   random: RandomSource;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;

@@ -1,6 +1,8 @@
 import { unavailableBilling } from '../../src/adapters/billing';
 import type { BackendLoader } from '../../src/services/Backend';
 import type { Services } from '../../src/services/Services';
+import { createFakeAudioPlayer } from './fakeAudioPlayer';
+import { createFakeAudioRecorder } from './fakeAudioRecorder';
 import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeClock } from './fakeClock';
@@ -13,6 +15,7 @@ import { createFakeLocalization } from './fakeLocalization';
 import { createFakeLogger } from './fakeLogger';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
+import { createFakePhotos } from './fakePhotos';
 import { createFakeRandom } from './fakeRandom';
 import { createFakeShareSheet } from './fakeShareSheet';
 import { createFakeStorage } from './fakeStorage';
@@ -24,6 +27,8 @@ export function createFakeServices<Overrides extends Partial<Services>>(
 ) {
   const files = createFakeFileStore();
   return {
+    audioPlayer: createFakeAudioPlayer(),
+    audioRecorder: createFakeAudioRecorder(),
     backgroundScheduler: createFakeBackgroundScheduler(),
     billing: unavailableBilling,
     clipboard: createFakeClipboard(),
@@ -38,6 +43,7 @@ export function createFakeServices<Overrides extends Partial<Services>>(
     logger: createFakeLogger(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    photos: createFakePhotos(),
     random: createFakeRandom(),
     shareSheet: createFakeShareSheet(files),
     storage: createFakeStorage(),

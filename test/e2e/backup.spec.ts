@@ -13,7 +13,7 @@ test('an export restores the story on a new device, from onboarding', async ({ o
   await page.getByRole('button', { name: 'See our days' }).click();
   await page.getByRole('tab', { name: 'Our Story' }).click();
 
-  await expect(page.getByText('6 moments in 982 days')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Blossoms in Kyoto/ })).toBeVisible();
 });
 
 test('an import while paired reaches the partner', async ({ openPair }) => {

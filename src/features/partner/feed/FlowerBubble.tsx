@@ -13,13 +13,18 @@ export function FlowerBubble({ flower, onPress }: { flower: Flower; onPress: () 
   const ageMs = useNow().toMillis() - sentAt;
   const isOwn = useIsOwnDevice(from);
   const isPending = useIsRecordPending(flower.id);
+  const status = isPending && isOwn ? getPendingStatus(t) : getAgeStatus(isOwn, ageMs, t);
+  const statusText = t('partner.flowers.bubbleStatus', {
+    flower: t(`partner.flowers.types.${type}`),
+    status: status.text,
+  });
   return (
     <Bubble
       isOwn={isOwn}
       isAccented={false}
       leading={<FlowerHead type={type} size={44} shouldBloom={ageMs < MINUTE_MS} />}
-      text={note || t(`partner.flowers.types.${type}`)}
-      status={isPending && isOwn ? getPendingStatus(t) : getAgeStatus(isOwn, ageMs, t)}
+      text={note || t('partner.flowers.withoutNote')}
+      status={{ ...status, text: statusText }}
       onPress={onPress}
     />
   );

@@ -87,6 +87,6 @@ export function OnboardingScreen() {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.lg },
   introduction: { gap: spacing.xs },
-  headline: { maxWidth: 310 },
+  headline: { maxWidth: 290 },
   names: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

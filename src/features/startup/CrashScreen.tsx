@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import Bandage from 'lucide-react-native/icons/bandage';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -27,7 +27,7 @@ export function CrashScreen() {
       }
     >
       <EmptyState
-        icon={Bandage}
+        icon={LifeBuoy}
         title={t('startup.crash.title')}
         message={t('startup.crash.message')}
       />

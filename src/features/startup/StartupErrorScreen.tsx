@@ -1,5 +1,5 @@
-import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';

@@ -92,7 +92,9 @@ export interface Theme {
   /** The English name. Screens show the translation from the `themes` catalogue. */
   name: string;
   mode: 'dark' | 'light';
+  /** The kind of landscape, which several themes share. */
   sceneId: SceneId;
+  /** Unique to the theme. */
   decorationId: DecorationId;
   particleId: ParticleId;
   colors: ThemeColors;

@@ -33,3 +33,20 @@ test('nothing on Home animates under Reduce Motion', async ({ openDevice }) => {
 
   await expect.poll(() => page.evaluate(() => document.getAnimations().length)).toBe(0);
 });
+
+test('nothing on Home animates while another tab is open', async ({ openDevice }) => {
+  const { page } = await openDevice({ data: 'full' });
+  const countRunningHearts = () =>
+    page
+      .getByTestId('floating-hearts')
+      .evaluate(
+        (hearts) =>
+          hearts.getAnimations({ subtree: true }).filter(({ playState }) => playState === 'running')
+            .length,
+      );
+  await expect.poll(countRunningHearts).toBeGreaterThan(0);
+
+  await page.getByRole('tab', { name: 'Our Story' }).tap();
+
+  await expect.poll(countRunningHearts).toBe(0);
+});

@@ -6,7 +6,7 @@ import type { CounterText } from './counterText';
 import { useSceneScale } from './useSceneScale';
 
 /** In scene units. */
-const BREAKDOWN_NUMERAL_SIZE = 44;
+const BREAKDOWN_NUMERAL_SIZE = 41;
 const DETAIL_WIDTH = 180;
 /** The ring does not grow with the text. */
 const MAX_TEXT_SCALE = 1.25;
@@ -56,5 +56,5 @@ export function CounterFace({ figures, detail }: CounterText) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', maxWidth: '90%' },
-  figure: { alignItems: 'center', flexShrink: 1 },
+  figure: { alignItems: 'center', flexShrink: 1, minWidth: 42 },
 });

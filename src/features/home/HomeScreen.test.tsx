@@ -1,9 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { buildMomentData, buildPlanData } from '../../../test/builders';
+import { createFakeClock } from '../../../test/fakes/fakeClock';
+import { createPairedRuntimes } from '../../../test/fakes/pairedRuntimes';
 import { renderApp } from '../../../test/renderApp';
 import { startOnboardedRuntime } from '../../../test/startRuntime';
 import { MINUTE_MS } from '../../domain/durations';
+import { AppProviders } from '../startup/AppProviders';
 
 const REUNION = buildPlanData({
   kind: 'reunion',
@@ -21,6 +26,27 @@ async function renderHome(now = '2027-01-09T12:00:00+01:00') {
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
+
+it('does not render between minute ticks', async () => {
+  const { runtime, store } = await startOnboardedRuntime();
+  await store.createRecord('plan', REUNION);
+  const onRender = jest.fn();
+  renderRouter('./src/app', {
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onRender}>
+        <AppProviders runtime={runtime}>{children}</AppProviders>
+      </Profiler>
+    ),
+  });
+  await screen.findByTestId('floating-hearts');
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  const initialRenderCount = onRender.mock.calls.length;
+
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS / 2));
+
+  expect(initialRenderCount).toBeGreaterThan(0);
+  expect(onRender).toHaveBeenCalledTimes(initialRenderCount);
+});
 
 describe('counter', () => {
   it('advances at local midnight', async () => {
@@ -117,5 +143,21 @@ describe('cards', () => {
     await userEvent.press(await findButton('On this day, First trip, 1 year ago'));
 
     expect(await screen.findByDisplayValue('First trip')).toBeOnTheScreen();
+  });
+});
+
+describe('partner tile', () => {
+  it.each([
+    ['Asia/Tokyo', 'Ren’s time, 20:00'],
+    ['Europe/Paris', 'Send love, Nudge'],
+  ])('for a partner in %s is "%s"', async (timeZone, expectedName) => {
+    const { first } = await createPairedRuntimes(
+      {},
+      { services: { clock: createFakeClock({ timeZone }) } },
+    );
+
+    await renderApp(first.runtime);
+
+    expect(await findButton(expectedName)).toBeOnTheScreen();
   });
 });

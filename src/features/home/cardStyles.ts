@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
+const TILE_PADDING = 14;
+
 export const cardStyles = StyleSheet.create({
   wideCard: {
     flexDirection: 'row',
@@ -9,12 +11,17 @@ export const cardStyles = StyleSheet.create({
     paddingVertical: spacing.lg,
     paddingHorizontal: spacing.xl,
   },
-  largeTile: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: spacing.md },
+  largeTile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingVertical: spacing.md,
+    paddingHorizontal: TILE_PADDING,
+  },
   smallTile: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: TILE_PADDING,
   },
   splitRow: {
     flexDirection: 'row',

@@ -18,7 +18,7 @@ import type { Theme } from '../../theme/themes';
 
 const THUMBNAIL_BOUNDS: Bounds = { x: 0, y: 96, width: SCENE_WIDTH, height: 436 };
 /** The ring is smaller than on Home, which leaves more of the scene visible. */
-const RING_SCALE = 0.84;
+const RING_SCALE = 0.92;
 
 export interface ThemeThumbnailProps {
   theme: Theme;

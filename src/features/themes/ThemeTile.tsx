@@ -32,7 +32,7 @@ export function ThemeTile({ theme, couple, width }: ThemeThumbnailProps) {
         <View style={styles.caption}>
           <Text
             variant="calloutStrong"
-            maxScale={1.5}
+            maxScale={1.25}
             style={[styles.name, { color: theme.colors.foreground }]}
           >
             {name}

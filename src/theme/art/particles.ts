@@ -10,6 +10,8 @@ import type { Sprite } from './sprites';
 const DEFAULT_Y_RANGE = [116, 332] as const;
 /** The minimum distance from a sprite's centre to the ring and to the scene's edge. */
 const MARGIN = 17;
+/** Two steps make the golden ratio, so that the sprites of one side never form a column. */
+const HORIZONTAL_STEP = 0.809;
 
 const HEART_STYLE: ParticleStyle = {
   count: 10,
@@ -41,7 +43,8 @@ function scatterSprites(
       Math.abs(y - RING_CENTER.y) - Math.abs(motion.travelY ?? 0) / 3,
     );
     const ringHalfWidth = Math.sqrt((RING_RADIUS + MARGIN) ** 2 - nearestOffsetY ** 2);
-    const edgeDistance = getRandom(MARGIN, RING_CENTER.x - ringHalfWidth);
+    const horizontalFraction = ((index + theme.id) * HORIZONTAL_STEP) % 1;
+    const edgeDistance = MARGIN + (RING_CENTER.x - ringHalfWidth - MARGIN) * horizontalFraction;
     return {
       shapes: drawParticle(index % 3 === 0 ? accentSecondary : accent, theme),
       x: index % 2 === 0 ? edgeDistance : SCENE_WIDTH - edgeDistance,

@@ -21,6 +21,7 @@ function drawSky(
     colors.gradientMiddle,
     mode === 'dark' ? 0.5 : 0.22,
   );
+  // The mixed stops ease the changes of slope, which would otherwise show as bands.
   const stops: GradientStop[] = [
     [0, colors.gradientStart, 1],
     [0.42, middle, 1],

@@ -1,11 +1,18 @@
 import { drawStandingCouple } from '../elements/couples';
-import { drawGrass } from '../elements/plants';
+import { drawGrass, drawWildflowers, traceLeaf } from '../elements/plants';
 import { drawCirrus, drawSun } from '../elements/sky';
 import { drawGround } from '../elements/terrain';
 import { drawTree } from '../elements/trees';
-import { traceCircle } from '../paths';
+import { listSteps, traceCircle } from '../paths';
 import type { SceneDefinition } from '../SceneDefinition';
-import { fillPath, strokePath, transformShapes, type Point, type Shape } from '../shapes';
+import {
+  fillPath,
+  strokePath,
+  transformShapes,
+  type Point,
+  type Shape,
+  type Transform,
+} from '../shapes';
 
 const FOREGROUND = [452, 448, 452, 456, 464, 460];
 
@@ -26,6 +33,19 @@ function drawKite(): Shape[] {
   ];
 }
 
+function drawWheat(transform: Transform): Shape {
+  const grains = listSteps(-48, -70, 5).map(
+    (y) => traceLeaf([0, y], 10, -30) + traceLeaf([0, y], 10, 30),
+  );
+  return transformShapes(transform, [
+    strokePath('M0 0V-72', '#B5621F', 1.2),
+    fillPath(
+      grains.join('') + traceLeaf([0, -73], 11, 0) + traceLeaf([0, -14], 26, 24, 12),
+      '#B5621F',
+    ),
+  ]);
+}
+
 export const goldenHour: SceneDefinition = {
   skyColors: ['#FFE0BC', '#FFC98A', '#FFAE62'],
   drawLandscape: () => [
@@ -35,10 +55,14 @@ export const goldenHour: SceneDefinition = {
     drawCirrus(48, 372, 90, '#FFB678', 0.7),
     drawCirrus(290, 366, 120, '#FFF1DA', 0.7),
     drawGround([408, 412, 408, 394, 386, 396], '#F2A160', '#F9C07E'),
-    drawTree({ x: 340, y: 414, scale: 0.46 }, '#B8622E', ['#CE7638', '#DD8843', '#EBA053']),
-    drawTree({ x: 368, y: 412, scale: 0.32 }, '#B8622E', ['#CE7638', '#DD8843', '#EBA053']),
+    drawTree({ x: 292, y: 416, scale: 0.46 }, '#B8622E', ['#CE7638', '#DD8843', '#EBA053']),
+    drawTree({ x: 320, y: 413, scale: 0.32 }, '#B8622E', ['#CE7638', '#DD8843', '#EBA053']),
     drawGround([418, 428, 432, 424, 412, 410], '#E38E42', '#F4B866'),
     drawGround(FOREGROUND, '#CF7A2E', '#F0BC74'),
+    ...drawWildflowers({ x: 0, y: 454, width: 390, height: 16 }, 18, '#FFF6E2'),
+    ...[8, 24, 40, 356, 372, 386].map((x, index) =>
+      drawWheat({ x, y: 466 + (index % 2) * 12, rotation: (index % 3) * 9 - 8 }),
+    ),
     drawGrass(FOREGROUND, '#CF7A2E', 17),
     strokePath('M231 396Q318 350 348 168', '#9E4A22', 0.7, 0.7),
     transformShapes({ x: 348, y: 160, rotation: -8 }, drawKite()),

@@ -4,6 +4,7 @@ import { drawGrass } from '../elements/plants';
 import { drawCrescentMoon, drawShootingStar, drawStars } from '../elements/sky';
 import { drawGround } from '../elements/terrain';
 import { tracePine } from '../elements/trees';
+import { drawGlow } from '../glow';
 import { createLinearGradient, createVerticalGradient } from '../gradients';
 import { traceCircle, traceDots, traceEllipse, tracePolyline } from '../paths';
 import type { SceneDefinition } from '../SceneDefinition';
@@ -73,6 +74,7 @@ export const midnight: SceneDefinition = {
     drawGround(FOREGROUND, '#131C3C', SILHOUETTE),
     drawGrass(FOREGROUND, '#131C3C'),
     transformShapes({ x: 68, y: 442, scale: 1.15 }, drawTelescope()),
+    drawGlow(146, 424, 56, '#A9C2FF', 0.4),
     drawSeatedCouple({ x: 136, y: 446, scale: 1.25 }, [SILHOUETTE]),
     drawLantern({ x: 174, y: 450, scale: 0.9 }, SILHOUETTE),
   ],

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FeaturedCard } from '../../components/FeaturedCard';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme/tokens';
 
@@ -16,8 +17,10 @@ interface StatusCardProps {
 
 export function StatusCard({ icon: Icon, art, title, message, footnote }: StatusCardProps) {
   const { colors } = useTheme();
+  useAnnouncement(title);
+
   return (
-    <View role="status" aria-live="polite" style={styles.section}>
+    <View role="status" style={styles.section}>
       <FeaturedCard style={styles.card}>
         {Icon && <Icon size={32} strokeWidth={1.5} color={colors.highlight} />}
         {art}

@@ -11,6 +11,7 @@ import {
   formatTwoDigits,
   type TimeOfDay,
 } from '../../../domain/timeOfDay';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useLocale';
 import { NumberGrid } from './NumberGrid';
 
@@ -54,6 +55,9 @@ function TwelveHourFields({ value, onChange }: TimePickerProps) {
 export function TimePicker({ value, onChange }: TimePickerProps) {
   const { t } = useTranslation();
   const { formatTime, uses24HourClock } = useFormatter();
+  const timeText = formatTime(convertToDateTime(value));
+  useChangeAnnouncement(timeText);
+
   return (
     <>
       <View style={styles.stepper}>
@@ -62,8 +66,8 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
           label={t('plans.timePicker.earlier')}
           onPress={() => onChange(addMinutes(value, -1))}
         />
-        <Text variant="numeral" size={uses24HourClock ? 52 : 38} maxScale={1} aria-live="polite">
-          {formatTime(convertToDateTime(value))}
+        <Text variant="numeral" size={uses24HourClock ? 52 : 38} maxScale={1}>
+          {timeText}
         </Text>
         <IconButton
           icon={Plus}

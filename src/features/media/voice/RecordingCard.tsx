@@ -17,6 +17,7 @@ import { MAX_VOICE_DURATION_MS, type VoiceCapture } from '../../../runtime/media
 import type { RecordingMode } from '../../../runtime/media/voiceComposer';
 import { spacing } from '../../../theme/tokens';
 import { formatTimer } from '../formatTimer';
+import { Waveform } from './Waveform';
 
 export function RecordingCard({ capture, mode }: { capture: VoiceCapture; mode: RecordingMode }) {
   const { t } = useTranslation();

@@ -15,6 +15,8 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTextStyle } from '../../../hooks/useTextStyle';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import { SnapButton } from '../../media/snap/SnapButton';
+import { VoiceButton } from '../../media/voice/VoiceButton';
+import { VoicePanel } from '../../media/voice/VoicePanel';
 import { SendFlowerSheet } from '../flowers/SendFlowerSheet';
 import { useSendTap } from '../useSendTap';
 import { Suggestions } from './Suggestions';
@@ -53,6 +55,7 @@ export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
 
   return (
     <>
+      <VoicePanel />
       {isComposing && !hasText && <Suggestions onSelect={(text) => setValue('text', text)} />}
       <View style={styles.row}>
         {!hasText && (
@@ -74,6 +77,7 @@ export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
           enablesReturnKeyAutomatically
           onFocus={() => setIsComposing(true)}
           onSubmitEditing={hasText ? submitNote : undefined}
+          trailing={!hasText && <VoiceButton />}
           containerStyle={styles.field}
           style={[styles.input, { fontSize }]}
         />

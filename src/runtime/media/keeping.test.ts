@@ -1,0 +1,166 @@
+import { PHOTO_BYTES } from '../../../test/fakes/fakePhotos';
+import {
+  getLoadFailure,
+  listMedia,
+  listMediaStates,
+  listSentEventKinds,
+  pairWithOpenedSnap,
+} from '../../../test/fakes/mediaDevices';
+import {
+  restartDevice,
+  waitUntilSynced,
+  type FakeDevice,
+} from '../../../test/fakes/pairedRuntimes';
+import { setOnline } from '../../../test/fakes/partnerDevices';
+import { HOUR_MS } from '../../domain/durations';
+import { StorageWriteError } from '../../store/storeErrors';
+
+async function pairWithKeptSnap() {
+  const pair = await pairWithOpenedSnap();
+  await pair.ren.runtime.media.keepMedia(pair.id);
+  await waitUntilSynced(pair.ren);
+  return pair;
+}
+
+async function loadBytes({ runtime }: FakeDevice, id: string) {
+  return (await runtime.media.loadContent(id)).bytes;
+}
+
+describe('keeping', () => {
+  it('notifies the sender', async () => {
+    const { mia, ren } = await pairWithKeptSnap();
+
+    expect(listMediaStates(mia)).toEqual(['kept']);
+    expect(listSentEventKinds(ren)).toEqual(['kept']);
+  });
+
+  it('deletes the blob and its key', async () => {
+    const { server, mia } = await pairWithKeptSnap();
+
+    expect(server.blobStore.blobs.size).toBe(0);
+    expect(listMedia(mia)[0].data.blobKey).toBe('');
+  });
+
+  it('stores one encrypted file', async () => {
+    const { ren } = await pairWithKeptSnap();
+
+    const contents = [...ren.services.files.bytesByUri.values()].map((bytes) => Buffer.from(bytes));
+
+    expect(contents.map((content) => content.includes(Buffer.from(PHOTO_BYTES)))).toEqual([false]);
+  });
+
+  it('works offline, and reaches the sender after the viewing period', async () => {
+    const { mia, ren, id, advanceTime } = await pairWithOpenedSnap();
+    await setOnline(ren, false);
+
+    await ren.runtime.media.keepMedia(id);
+    await advanceTime(HOUR_MS);
+    await setOnline(ren, true);
+
+    expect(listMediaStates(mia)).toEqual(['kept']);
+  });
+
+  it('is refused after expiry', async () => {
+    const { ren, id, advanceTime } = await pairWithOpenedSnap();
+    await advanceTime(HOUR_MS);
+
+    await expect(ren.runtime.media.keepMedia(id)).rejects.toMatchObject({ failure: 'expired' });
+  });
+
+  it('leaves the blob on the server when the file cannot be written', async () => {
+    const { server, ren, id } = await pairWithOpenedSnap();
+    jest.spyOn(ren.services.files, 'writeFile').mockRejectedValue(new Error('The disk is full'));
+
+    await expect(ren.runtime.media.keepMedia(id)).rejects.toThrow(StorageWriteError);
+    await waitUntilSynced(ren);
+
+    expect(server.blobStore.blobs.size).toBe(1);
+  });
+});
+
+describe('kept media', () => {
+  it('opens after unpairing and a restart', async () => {
+    const { ren, id } = await pairWithKeptSnap();
+
+    await ren.runtime.sync.pairing.leavePair();
+    await restartDevice(ren);
+
+    expect(await loadBytes(ren, id)).toEqual(PHOTO_BYTES);
+  });
+
+  it('reports a file that is not on this device', async () => {
+    const { ren, id } = await pairWithKeptSnap();
+
+    await ren.services.files.emptyDirectory('kept');
+
+    expect(await getLoadFailure(ren, id)).toBe('missingFile');
+  });
+
+  it('loses its file when its record is deleted', async () => {
+    const { ren, id } = await pairWithKeptSnap();
+
+    await ren.runtime.store.deleteRecord(id);
+
+    expect(await ren.services.files.listFileNames('kept')).toEqual([]);
+  });
+});
+
+it('deletes a kept file without a record at launch', async () => {
+  const { ren, id } = await pairWithKeptSnap();
+  const { files } = ren.services;
+  await files.writeFile(files.getUri('kept', 'orphan'), PHOTO_BYTES);
+
+  await restartDevice(ren);
+
+  expect(await files.listFileNames('kept')).toEqual([id]);
+});
+
+describe('a crash while keeping', () => {
+  /** A write that never settles runs no later code, as in a terminated process. */
+  const neverSettle = () => new Promise<void>(() => {});
+
+  async function keepUntilCrash(device: FakeDevice, id: string) {
+    void device.runtime.media.keepMedia(id);
+    await waitUntilSynced(device);
+    device.runtime.stopRuntime();
+    jest.restoreAllMocks();
+  }
+
+  it.each(['writeFile', 'moveFile'] as const)(
+    'at %s leaves the snap to be kept again',
+    async (method) => {
+      const { ren, id } = await pairWithOpenedSnap();
+      jest.spyOn(ren.services.files, method).mockImplementation(neverSettle);
+
+      await keepUntilCrash(ren, id);
+      await restartDevice(ren);
+
+      expect(ren.services.files.bytesByUri.size).toBe(0);
+      expect(await loadBytes(ren, id)).toEqual(PHOTO_BYTES);
+    },
+  );
+
+  it.each([
+    ['queueing deleteBlob', '"deleteBlob"'],
+    ['queueing the event', '"sendEvent"'],
+    ['saving the record', '"kept":true'],
+  ])('at %s is completed by a launch after the viewing period', async (_, storedText) => {
+    const { server, mia, ren, id, advanceTime } = await pairWithOpenedSnap();
+    const { writeItems } = ren.services.storage;
+    jest
+      .spyOn(ren.services.storage, 'writeItems')
+      .mockImplementation((entries) =>
+        entries.some(([, json]) => json.includes(storedText)) ? neverSettle() : writeItems(entries),
+      );
+
+    await keepUntilCrash(ren, id);
+    await advanceTime(HOUR_MS);
+    const statesBeforeLaunch = listMediaStates(mia);
+    await restartDevice(ren);
+
+    expect([statesBeforeLaunch, listMediaStates(mia)]).toEqual([['expired'], ['kept']]);
+    expect(await loadBytes(ren, id)).toEqual(PHOTO_BYTES);
+    expect(listSentEventKinds(ren)).toContain('kept');
+    expect(server.blobStore.blobs.size).toBe(0);
+  });
+});

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AccentHeadline } from '../../../components/AccentHeadline';
 import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/dialog/Dialog';
 import { Entrance } from '../../../components/Entrance';
 import { FeaturedCard } from '../../../components/FeaturedCard';
 import { Text } from '../../../components/Text';
@@ -21,13 +22,7 @@ export function MatchDialog({ field, value, onClose }: MatchDialogProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t(`partner.activity.${field}Match`)}
-      onRequestClose={onClose}
-    >
+    <Dialog label={t(`partner.activity.${field}Match`)} onRequestClose={onClose}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
         <FallingHearts />
       </View>
@@ -57,7 +52,7 @@ export function MatchDialog({ field, value, onClose }: MatchDialogProps) {
           </FeaturedCard>
         </Entrance>
       </ScrollView>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -27,7 +27,7 @@ export function buildFlower(fields: Partial<RecordData<'flower'>> = {}): Flower 
 
 /** By default it is an unopened snap. */
 export function buildEphemeral(fields: Partial<RecordData<'ephemeral'>> = {}): Ephemeral {
-  const blob = { mimeType: 'image/jpeg', blobRef: 'blob', blobKey: '', durationSec: 0 };
+  const blob = { mimeType: 'image/jpeg', blobRef: 'blob', blobKey: 'a2V5', durationSec: 0 };
   const state = { from: DEVICE_ID, sentAt: NOW_MS, openedAt: null, expiresAt: null, kept: false };
   return buildRecord('ephemeral', { kind: 'photo', ...blob, ...state, ...fields }, createIdField());
 }

@@ -78,7 +78,7 @@ export function PairingRings({ state }: { state: RingsState }) {
   return (
     <View aria-hidden style={styles.rings}>
       {state !== 'apart' && (
-        <View style={[styles.glow, { boxShadow: `0 0 56px 36px ${colors.glow}` }]} />
+        <View style={[styles.glow, { boxShadow: `0 0 36px 26px ${colors.glow}` }]} />
       )}
       <Ring color={colors.accent} direction={-1} offset={OFFSETS[state]} />
       <Ring

@@ -50,7 +50,7 @@ export function CodeCard({ code, caption, action }: CodeCardProps) {
         ))}
       </View>
       <View style={styles.captionRow}>
-        <Text variant="caption" tone="muted" style={styles.caption}>
+        <Text variant="caption" tone="muted" maxScale={1.5} style={styles.caption}>
           {caption}
         </Text>
         {action}

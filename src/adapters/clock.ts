@@ -7,9 +7,12 @@ export const clock: Clock = {
   getNowMs: () => Date.now(),
 
   getTimeZone() {
+    // Read first: on iOS, Hermes can reject the device's zone, such as Asia/Kolkata, until it has
+    // reported that zone itself, and luxon caches the rejection.
+    const engineTimeZone = SystemZone.instance.name;
     // Hermes caches its own zone at launch, so the operating system's name takes precedence.
     const { timeZone } = getCalendars()[0];
-    return timeZone && IANAZone.create(timeZone).isValid ? timeZone : SystemZone.instance.name;
+    return timeZone && IANAZone.create(timeZone).isValid ? timeZone : engineTimeZone;
   },
 
   subscribeToChanges(listener) {

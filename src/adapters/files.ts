@@ -1,12 +1,26 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous failure into a rejection. */
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import type { DirectoryName, FileStore } from '../services/FileStore';
+import { yieldToEventLoop } from '../store/yieldToEventLoop';
 
 /** Creates the directory on each use, because the system may purge the cache at any time. */
 function ensureDirectory(name: DirectoryName): Directory {
   const directory = new Directory(name === 'kept' ? Paths.document : Paths.cache, name);
   directory.create({ idempotent: true });
   return directory;
+}
+
+function runWithHandle<Result>(
+  uri: string,
+  mode: FileMode,
+  operation: (handle: FileHandle) => Result,
+): Result {
+  const handle = new File(uri).open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 export const files: FileStore = {
@@ -16,19 +30,20 @@ export const files: FileStore = {
       .list()
       .map(({ name }) => name),
   writeFile: async (uri, bytes) => new File(uri).write(bytes),
-  appendToFile: async (uri, bytes) => new File(uri).write(bytes, { append: true }),
+  // On iOS, `write` with `append` raises an Objective-C exception on a full disk. A handle throws.
+  appendToFile: async (uri, bytes) =>
+    runWithHandle(uri, FileMode.Append, (handle) => handle.writeBytes(bytes)),
   readFile: async (uri) => new File(uri).bytes(),
   moveFile: async (sourceUri, destinationUri) =>
     new File(sourceUri).move(new File(destinationUri), { overwrite: true }),
 
   async readFileRange(uri, offset, byteCount) {
-    const handle = new File(uri).open(FileMode.ReadOnly);
-    try {
+    // A handle reads synchronously, so a loop of reads would otherwise block rendering and input.
+    await yieldToEventLoop();
+    return runWithHandle(uri, FileMode.ReadOnly, (handle) => {
       handle.offset = offset;
       return handle.readBytes(byteCount);
-    } finally {
-      handle.close();
-    }
+    });
   },
 
   async deleteFile(uri) {

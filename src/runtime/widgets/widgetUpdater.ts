@@ -4,6 +4,7 @@ import type { WidgetSnapshot, WidgetTimelineEntry } from '../../services/Widgets
 import { selectIsPremium } from '../../store/selectors';
 import { createSerialQueue } from '../../store/serialQueue';
 import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
+import { yieldToEventLoop } from '../../store/yieldToEventLoop';
 import type { RuntimeCore } from '../runtimeCore';
 import { buildWidgetSnapshot, generateWidgetTimeline } from './widgetSnapshot';
 import { selectWidgetSources } from './widgetSources';
@@ -27,7 +28,7 @@ async function collectEntries(
   const timeline = [];
   for (const entry of entries) {
     timeline.push(entry);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return timeline;
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsLargeText } from '../hooks/useTextScale';
 import { useTheme } from '../hooks/useTheme';
 import { iconSize, radius, spacing } from '../theme/tokens';
@@ -23,10 +24,10 @@ export function Notice({ icon: Icon, message, tone = 'info', action, onDismiss }
   const isStacked = useIsLargeText() || onDismiss !== undefined;
   const iconColor = { info: colors.accent, warning: colors.highlight, danger: colors.danger }[tone];
   const borderColor = tone === 'info' ? colors.border : iconColor;
+  useAnnouncement(tone === 'info' ? undefined : message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors.container, borderColor }]}
     >
       <Icon size={iconSize.md} color={iconColor} />

@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { countCharacters } from '../domain/text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTextStyle } from '../hooks/useTextStyle';
 import { useTheme } from '../hooks/useTheme';
 import { radius, spacing } from '../theme/tokens';
@@ -62,6 +63,7 @@ export function TextField({
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.danger : validBorderColor;
   const hasCounter = maxCharacters !== undefined && value !== '' && (isFocused || Boolean(error));
+  useAnnouncement(error);
   return (
     <View style={[styles.field, containerStyle]}>
       {!isLabelHidden && (
@@ -97,13 +99,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          tone="danger"
-          style={styles.caption}
-        >
+        <Text role="alert" variant="caption" tone="danger" style={styles.caption}>
           {error}
         </Text>
       ) : null}

@@ -32,10 +32,15 @@ export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost:
   const sheetIndex = useSharedValue(-1);
   const [headerSize, measureHeader] = useLayoutSize();
   const [footerSize, measureFooter] = useLayoutSize();
+  const [containerSize, measureContainer] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const naturalHeight = Math.ceil(headerSize.height + contentHeight + footerSize.height);
+  // When the keyboard shrinks its container, `BottomSheet` ignores a move to the container's top
+  // edge, which would leave the footer under the keyboard. The sheet therefore always leaves a gap.
+  const maxHeight = containerSize.height - insets.top - spacing.sm;
+  const height = isScrollable ? Math.min(naturalHeight, maxHeight) : maxHeight;
   // A snap point must be positive, also before the first layout.
-  const [contentHeight, setContentHeight] = useState(1);
-  const height = Math.ceil(headerSize.height + contentHeight + footerSize.height);
-  const snapPoints = useMemo(() => [isScrollable ? height : '100%'], [isScrollable, height]);
+  const snapPoints = useMemo(() => [Math.max(1, height)], [height]);
 
   return (
     <View
@@ -50,14 +55,14 @@ export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost:
         pointerEvents="box-none"
         style={styles.fill}
       >
-        <View pointerEvents="box-none" style={styles.fill}>
+        <View pointerEvents="box-none" onLayout={measureContainer} style={styles.fill}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
             snapPoints={snapPoints}
-            topInset={insets.top + spacing.sm}
+            topInset={insets.top}
             animatedIndex={sheetIndex}
             animationConfigs={ANIMATION}
             enableDynamicSizing={false}

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { OnboardingFormValues } from '../../domain/coupleForms';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
 import { StartDateSummary } from './StartDateSummary';
 
@@ -19,6 +20,7 @@ function StartDateStatus({ control }: Pick<OnboardingFooterProps, 'control'>) {
   const { t } = useTranslation();
   const [startDate, includesToday] = useWatch({ control, name: ['startDate', 'includesToday'] });
   const hasError = useFormState({ control }).errors.startDate !== undefined;
+  useAnnouncement(hasError ? t('onboarding.dateRequired') : undefined);
   if (startDate) return <StartDateSummary couple={{ startDate, includesToday }} />;
   return (
     <Text

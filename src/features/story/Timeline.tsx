@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { Moment } from '../../domain/records';
@@ -32,14 +32,15 @@ export const Timeline = memo(function Timeline({
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const items = useMemo(() => buildTimeline(moments), [moments]);
 
-  const scrollToMoment = useEffectEvent((momentId: string) => {
-    const index = items.findIndex((item) => item.id === momentId);
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  });
+  // Inside `memo`, React 19.2's `useEffectEvent` would keep the `items` of the first render.
+  const scrolledMomentRef = useRef<Moment | null>(null);
 
   useEffect(() => {
-    if (savedMoment) scrollToMoment(savedMoment.id);
-  }, [savedMoment]);
+    if (!savedMoment || savedMoment === scrolledMomentRef.current) return;
+    scrolledMomentRef.current = savedMoment;
+    const index = items.findIndex((item) => item.id === savedMoment.id);
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [items, savedMoment]);
 
   function renderStrands(index: number) {
     return (

@@ -2,8 +2,11 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import path from 'node:path';
+import { buildPermissionLocales } from './config/permissionLocales';
 import { withAndroidWidgets } from './config/widgets/withAndroidWidgets';
 import { withIosWidgets } from './config/widgets/withIosWidgets';
+import { withoutPushEntitlement } from './config/withoutPushEntitlement';
+import { withPrivacyManifests } from './config/withPrivacyManifests';
 import { withStorageSize } from './config/withStorageSize';
 import { version } from './package.json';
 import { LANGUAGES } from './src/domain/languages';
@@ -11,6 +14,7 @@ import english from './src/i18n/locales/en';
 import { DEFAULT_THEME } from './src/theme/themes';
 
 const APPLICATION_ID = 'app.twoglow';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const { accent, background, gradientMiddle } = DEFAULT_THEME.colors;
 
 /** Absolute, because the dev project extends this config from another directory. */
@@ -28,32 +32,16 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: background,
   icon: getAssetPath('icon.png'),
+  locales: buildPermissionLocales(),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    privacyManifests: {
-      NSPrivacyTracking: false,
-      NSPrivacyAccessedAPITypes: [
-        {
-          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
-        },
-        {
-          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
-          NSPrivacyAccessedAPITypeReasons: ['C617.1', '3B52.1'],
-        },
-        {
-          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
-          NSPrivacyAccessedAPITypeReasons: ['E174.1'],
-        },
-        {
-          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
-          NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
-        },
-      ],
-    },
+    buildNumber: BUILD_NUMBER,
+    // The share sheet's "Save Image" and "Save Video" need it.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: english.permissions.savePhotos },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon.png'),
@@ -99,4 +87,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAndroidWidgets(withIosWidgets(withStorageSize(config)));
+export default withAndroidWidgets(
+  withIosWidgets(withPrivacyManifests(withoutPushEntitlement(withStorageSize(config)))),
+);

@@ -9,11 +9,12 @@ const ALLOWED_USAGE_DESCRIPTIONS = [
   // expo-dev-client adds it, and a build phase that removes it from release builds.
   'NSLocalNetworkUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
-function readPlist(fileName: string) {
-  const filePath = path.join(NATIVE_PROJECT_DIRECTORY, 'ios/Twoglow', fileName);
+function readPlist(fileName: string, targetName = 'Twoglow') {
+  const filePath = path.join(NATIVE_PROJECT_DIRECTORY, 'ios', targetName, fileName);
   return plist.parse(readFileSync(filePath, 'utf8'));
 }
 
@@ -27,6 +28,24 @@ test('Info.plist has exactly the allowed usage descriptions', () => {
 
 test('the background modes are those of the scheduled task', () => {
   expect(readPlist('Info.plist').UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+});
+
+test('the app group is the only entitlement', () => {
+  expect(Object.keys(readPlist('Twoglow.entitlements'))).toEqual([
+    'com.apple.security.application-groups',
+  ]);
+});
+
+test('the widget extension has its own privacy manifest', () => {
+  expect(readPlist('PrivacyInfo.xcprivacy', 'ExpoWidgetsTarget').NSPrivacyAccessedAPITypes).toEqual(
+    readPlist('PrivacyInfo.xcprivacy').NSPrivacyAccessedAPITypes,
+  );
+});
+
+test('the privacy manifest declares the anonymous uid as collected', () => {
+  expect(readPlist('PrivacyInfo.xcprivacy').NSPrivacyCollectedDataTypes).toContainEqual(
+    expect.objectContaining({ NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeUserID' }),
+  );
 });
 
 test('the privacy manifest declares no tracking', () => {

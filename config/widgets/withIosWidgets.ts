@@ -6,11 +6,11 @@ import { IOS_FAMILIES_BY_NAME } from './iosFamilies';
 import { ENGLISH_PICKER_TEXT, readPickerTranslations } from './pickerText';
 
 /** The name that expo-widgets gives to the extension's target, group and directory. */
-const TARGET_NAME = 'ExpoWidgetsTarget';
+export const TARGET_NAME = 'ExpoWidgetsTarget';
 const STRING_CATALOG_NAME = 'Localizable.xcstrings';
 
 /** The methods used here of the `xcode` package, which has no type declarations. */
-interface XcodeProject {
+export interface XcodeProject {
   hasFile: (filePath: string) => { lastKnownFileType: string } | false;
   findTargetKey: (name: string) => string;
   addBuildPhase: (files: string[], type: string, comment: string, targetUuid: string) => void;

@@ -1,5 +1,6 @@
 import type { DateTime } from 'luxon';
-import { parseDate, type CalendarDate } from '../domain/calendarDate';
+import type { CalendarDate } from '../domain/calendarDate';
+import { MINUTE_MS } from '../domain/durations';
 import { isCjkLanguage, matchesLanguage, type Language } from '../domain/languages';
 import type { LocalePreferences } from '../services/Localization';
 import { getCityName } from './placeNames';
@@ -46,9 +47,18 @@ function getLocale(language: Language, languageTags: readonly string[]): string 
   return regionalTag.replace(/-u-.*/, '');
 }
 
+/** Intl puts U+202F in French numbers and before AM and PM. The bundled fonts lack that glyph. */
+function replaceNarrowSpaces(text: string): string {
+  return text.replace(/\u202f/g, '\u00a0');
+}
+
+/** French writes the first of a month as an ordinal ("1er mai"), which Intl does not. */
+function addFrenchOrdinal(dateText: string): string {
+  return dateText.replace(/\b1(?=\s)/, '1er');
+}
+
 export function createFormatter(language: Language, preferences: LocalePreferences): Formatter {
   const locale = getLocale(language, preferences.languageTags);
-  const localeOptions = { locale, outputCalendar: 'gregory', numberingSystem: 'latn' } as const;
   const numberFormat = new Intl.NumberFormat(
     locale,
     isCjkLanguage(language) ? { useGrouping: false } : {},
@@ -56,18 +66,32 @@ export function createFormatter(language: Language, preferences: LocalePreferenc
   const uses24HourClock =
     preferences.uses24HourClock ??
     !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
-  const timeStyle = {
+  const timeOptions = {
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   } as const;
+  const formatsByOptions = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+
+  /** Constructing a format is slow on Hermes. Formatting in UTC lets every zone share one. */
+  function formatInUtc(timestampMs: number, options: Intl.DateTimeFormatOptions): string {
+    const dateTimeFormat =
+      formatsByOptions.get(options) ??
+      new Intl.DateTimeFormat(`${locale}-u-ca-gregory-nu-latn`, { ...options, timeZone: 'UTC' });
+    formatsByOptions.set(options, dateTimeFormat);
+    return replaceNarrowSpaces(dateTimeFormat.format(timestampMs));
+  }
 
   return {
     firstWeekday: preferences.firstWeekday ?? MONDAY,
     uses24HourClock,
-    formatNumber: (value) => numberFormat.format(value),
-    formatDate: (date, style) => parseDate(date).toLocaleString(DATE_STYLES[style], localeOptions),
-    formatTime: (dateTime) => dateTime.toLocaleString(timeStyle, localeOptions),
+    formatNumber: (value) => replaceNarrowSpaces(numberFormat.format(value)),
+    formatDate(date, style) {
+      const dateText = formatInUtc(Date.parse(date), DATE_STYLES[style]);
+      return language === 'fr' ? addFrenchOrdinal(dateText) : dateText;
+    },
+    formatTime: (dateTime) =>
+      formatInUtc(dateTime.toMillis() + dateTime.offset * MINUTE_MS, timeOptions),
     formatCity: (timeZone) => getCityName(timeZone, language),
   };
 }

@@ -35,7 +35,7 @@ test('nothing on Home animates under Reduce Motion', async ({ openDevice }) => {
 });
 
 test('nothing on Home animates while another tab is open', async ({ openDevice }) => {
-  const { page } = await openDevice({ data: 'full' });
+  const { page } = await openDevice({ data: 'full', reducedMotion: false });
   const countRunningHearts = () =>
     page
       .getByTestId('floating-hearts')

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { getThemeName } from '../../i18n/themeText';
 import { THEMES, type Theme } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
@@ -13,6 +14,8 @@ import { ApplyThemeButton } from './ApplyThemeButton';
 export function ThemePreviewFooter({ theme }: { theme: Theme }) {
   const { t } = useTranslation();
   const themeIndex = THEMES.indexOf(theme);
+  const themeName = getThemeName(theme, t);
+  useChangeAnnouncement(themeName);
 
   function showAdjacentTheme(offset: -1 | 1): void {
     router.setParams({ id: THEMES.at((themeIndex + offset) % THEMES.length)?.id });
@@ -27,8 +30,8 @@ export function ThemePreviewFooter({ theme }: { theme: Theme }) {
           onPress={() => showAdjacentTheme(-1)}
         />
         <View style={styles.titles}>
-          <Text role="heading" aria-live="polite" variant="heading" align="center" maxScale={1.15}>
-            {getThemeName(theme, t)}
+          <Text role="heading" variant="heading" align="center" maxScale={1.15}>
+            {themeName}
           </Text>
           <Text variant="caption" tone="muted" align="center" maxScale={1.5}>
             {t('themes.position', { position: themeIndex + 1, total: THEMES.length })}

@@ -10,7 +10,6 @@ import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { MediaFailure } from '../../runtime/media/mediaFailure';
-import { useAnnouncement } from './useAnnouncement';
 
 /** Conditions that the user can change. Any other failure is shown as an error. */
 const WARNING_ICONS: Partial<Record<MediaFailure, LucideIcon>> = {
@@ -30,7 +29,6 @@ export function FailureNotice({ failure, onDismiss }: FailureNoticeProps) {
   const openSettings = useAction(useRuntime().services.links.openSystemSettings);
   const message = t(`media.failures.${failure}`);
   const warningIcon = WARNING_ICONS[failure];
-  useAnnouncement(message);
 
   function getAction() {
     switch (failure) {

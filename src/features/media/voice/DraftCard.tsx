@@ -11,7 +11,7 @@ import { DRAFT_SOURCE_ID } from '../../../runtime/media/media';
 import type { MediaDraft } from '../../../runtime/media/mediaDraft';
 import { spacing } from '../../../theme/tokens';
 import { LabelledProgress } from '../../backup/LabelledProgress';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { PlayerRow } from './PlayerRow';
 
 function DraftMessage({ message, tone }: { message: string; tone: 'danger' | 'highlight' }) {

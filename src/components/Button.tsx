@@ -19,6 +19,8 @@ export type ButtonVariant = keyof typeof LABEL_TONES;
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader says in place of `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   size?: 'regular' | 'compact';
@@ -44,6 +46,7 @@ function getSurfaceStyle(variant: ButtonVariant, colors: ResolvedColors): ViewSt
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -58,7 +61,7 @@ export function Button({
   const isCompact = size === 'compact';
   return (
     <SpringPressable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

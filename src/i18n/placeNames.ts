@@ -1,26 +1,19 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro's inline requires do not defer
+   a default import, so importing the files would evaluate all eight on first use. */
 import type { Language } from '../domain/languages';
 import { getTimeZoneCity } from '../domain/timeZones';
 import type { PlaceNames } from '../domain/timeZoneSearch';
-import german from './placeNames/de.json';
-import spanish from './placeNames/es.json';
-import french from './placeNames/fr.json';
-import japanese from './placeNames/ja.json';
-import korean from './placeNames/ko.json';
-import polish from './placeNames/pl.json';
-import russian from './placeNames/ru.json';
-import chinese from './placeNames/zh-Hans.json';
 
-/** Functions, so that inline requires evaluate the active language's file only. */
 const PLACE_NAME_GETTERS: Record<Language, () => PlaceNames> = {
   en: () => ({ cities: {}, countries: {} }),
-  de: () => german,
-  es: () => spanish,
-  fr: () => french,
-  ja: () => japanese,
-  ko: () => korean,
-  pl: () => polish,
-  ru: () => russian,
-  'zh-Hans': () => chinese,
+  de: () => require('./placeNames/de.json') as PlaceNames,
+  es: () => require('./placeNames/es.json') as PlaceNames,
+  fr: () => require('./placeNames/fr.json') as PlaceNames,
+  ja: () => require('./placeNames/ja.json') as PlaceNames,
+  ko: () => require('./placeNames/ko.json') as PlaceNames,
+  pl: () => require('./placeNames/pl.json') as PlaceNames,
+  ru: () => require('./placeNames/ru.json') as PlaceNames,
+  'zh-Hans': () => require('./placeNames/zh-Hans.json') as PlaceNames,
 };
 
 /** dev/scripts/generatePlaceNames.ts generates the data. */

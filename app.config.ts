@@ -1,7 +1,7 @@
 // Lets this file import TypeScript modules.
 import 'tsx/cjs';
-import type { ExpoConfig } from 'expo/config';
 import path from 'node:path';
+import type { ExpoConfig } from 'expo/config';
 import { buildPermissionLocales } from './config/permissionLocales';
 import { withAndroidWidgets } from './config/widgets/withAndroidWidgets';
 import { withIosWidgets } from './config/widgets/withIosWidgets';

@@ -1,32 +1,28 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro's inline requires do not defer
+   a default import, so importing the files would evaluate all nine at start. */
 import type { Language } from '../domain/languages';
-import german from './locales/de.json';
-import english from './locales/en';
-import spanish from './locales/es.json';
-import french from './locales/fr.json';
-import japanese from './locales/ja.json';
-import korean from './locales/ko.json';
-import polish from './locales/pl.json';
-import russian from './locales/ru.json';
-import chinese from './locales/zh-Hans.json';
-
-/** Functions, so that inline requires evaluate a catalogue only when it is requested. */
-const CATALOGUE_GETTERS = {
-  en: () => english,
-  pl: () => polish,
-  'zh-Hans': () => chinese,
-  ja: () => japanese,
-  ko: () => korean,
-  ru: () => russian,
-  de: () => german,
-  es: () => spanish,
-  fr: () => french,
-};
+import type english from './locales/en';
 
 export type EnglishCatalogue = typeof english;
 
-/** A union, because the plural keys differ between languages. */
-export type Catalogue = ReturnType<(typeof CATALOGUE_GETTERS)[Language]>;
+/** The parts that native configuration reads. Elsewhere, plural keys differ between languages. */
+export interface Catalogue {
+  permissions: EnglishCatalogue['permissions'];
+  widgets: Pick<EnglishCatalogue['widgets'], 'picker'>;
+}
+
+const CATALOGUE_LOADERS: Record<Language, () => Catalogue> = {
+  en: () => (require('./locales/en') as { default: Catalogue }).default,
+  pl: () => require('./locales/pl.json') as Catalogue,
+  'zh-Hans': () => require('./locales/zh-Hans.json') as Catalogue,
+  ja: () => require('./locales/ja.json') as Catalogue,
+  ko: () => require('./locales/ko.json') as Catalogue,
+  ru: () => require('./locales/ru.json') as Catalogue,
+  de: () => require('./locales/de.json') as Catalogue,
+  es: () => require('./locales/es.json') as Catalogue,
+  fr: () => require('./locales/fr.json') as Catalogue,
+};
 
 export function getCatalogue(language: Language): Catalogue {
-  return CATALOGUE_GETTERS[language]();
+  return CATALOGUE_LOADERS[language]();
 }

@@ -25,8 +25,14 @@ it.each([
   expect(createI18n(language, String).t('targets.daysAway', { count: 7 })).toBe(expected);
 });
 
-it("loads only the active language's catalogue", () => {
-  const i18n = createI18n('zh-Hans', String);
+it("evaluates only the active language's catalogue", async () => {
+  jest.resetModules();
+  const reloadedModule = await import('./createI18n');
 
-  expect(Object.keys(i18n.store.data)).toEqual(['zh-Hans']);
+  reloadedModule.createI18n('zh-Hans', String);
+
+  const modulePaths = Object.keys(require.cache);
+  expect(modulePaths.filter((modulePath) => modulePath.includes('locales'))).toEqual([
+    require.resolve('./locales/zh-Hans.json'),
+  ]);
 });

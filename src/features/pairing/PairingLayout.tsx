@@ -40,7 +40,7 @@ export function PairingLayout({
       contentStyle={isCentered && styles.centered}
     >
       {(isCentered || !isCompact) && <PairingRings state={rings} />}
-      <View aria-live="polite" style={styles.heading}>
+      <View style={styles.heading}>
         <AccentHeadline text={headline} variant={isCompact ? 'heading' : 'title'} align="center" />
         <Text tone="muted" align="center" style={styles.message}>
           {message}

@@ -9,6 +9,7 @@ import { FeaturedCard } from '../../components/FeaturedCard';
 import { playHaptic } from '../../components/haptics';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
@@ -53,6 +54,7 @@ export function PairingSuccess() {
   const finishPairing = useDismissNotice(() => router.dismissTo('/partner'));
 
   useEffect(() => playHaptic('success'), []);
+  useAnnouncement(t('pairing.notices.paired.title'));
 
   return (
     <PairingLayout

@@ -1,6 +1,7 @@
 import { isLiveRecord, type RecordVersion } from '../../domain/records';
 import type { RecordDocument } from '../../services/SyncTransport';
 import type { Unsubscribe } from '../../services/Unsubscribe';
+import { yieldToEventLoop } from '../../store/yieldToEventLoop';
 import { isMemberOf, updateMembership } from '../membership';
 import { mergeRecord } from '../merge';
 import { applyPartnerProfile } from '../pairing/partnerIdentity';
@@ -12,10 +13,6 @@ import { advanceCursor, getResumeTimeMs } from './cursor';
 
 /** Small enough that decrypting one chunk does not delay input noticeably. */
 const CHUNK_SIZE = 50;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** An unreadable document is skipped, so that it blocks no other. */
 function decryptDocuments(context: SessionContext, documents: RecordDocument[]): RecordVersion[] {

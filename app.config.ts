@@ -10,7 +10,7 @@ import { withPrivacyManifests } from './config/withPrivacyManifests';
 import { withStorageSize } from './config/withStorageSize';
 import { version } from './package.json';
 import { LANGUAGES } from './src/domain/languages';
-import english from './src/i18n/locales/en';
+import english from './src/i18n/locales/en.json';
 import { DEFAULT_THEME } from './src/theme/themes';
 
 const APPLICATION_ID = 'app.twoglow';

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro's inline requires do not defer
    a default import, so importing the files would evaluate all nine at start. */
 import type { Language } from '../domain/languages';
-import type english from './locales/en';
+import type english from './locales/en.json';
 
 export type EnglishCatalogue = typeof english;
 
@@ -12,7 +12,7 @@ export interface Catalogue {
 }
 
 const CATALOGUE_LOADERS: Record<Language, () => Catalogue> = {
-  en: () => (require('./locales/en') as { default: Catalogue }).default,
+  en: () => require('./locales/en.json') as Catalogue,
   pl: () => require('./locales/pl.json') as Catalogue,
   'zh-Hans': () => require('./locales/zh-Hans.json') as Catalogue,
   ja: () => require('./locales/ja.json') as Catalogue,

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   badge: { padding: spacing.md, borderRadius: radius.md },
   fill: { flex: 1 },
-  thumbnail: { aspectRatio: 1, borderRadius: radius.sm, overflow: 'hidden' },
+  thumbnail: { aspectRatio: 1, borderRadius: radius.lg, overflow: 'hidden' },
 });

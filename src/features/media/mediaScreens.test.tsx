@@ -122,7 +122,9 @@ describe('a received snap', () => {
     const image = await screen.findByLabelText('Snap');
     const statesBeforeLoad = listMediaStates(mia);
 
-    await actAndSync(() => fireEvent(image, 'load', { nativeEvent: {} }));
+    await actAndSync(() =>
+      fireEvent(image, 'load', { nativeEvent: { source: { width: 3, height: 4 } } }),
+    );
 
     expect([statesBeforeLoad, listMediaStates(mia)]).toEqual([['sent'], ['opened']]);
   });

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { MediaDraft } from '../../../runtime/media/mediaDraft';
-import { radius } from '../../../theme/tokens';
 import { FailureNotice } from '../FailureNotice';
 import { Photo } from '../Photo';
 
@@ -15,11 +14,7 @@ export function SnapPreview({ draft }: { draft: MediaDraft }) {
   return (
     <>
       {failure && <FailureNotice failure={failure} />}
-      <Photo
-        content={draft.content}
-        label={t('media.snap.preview')}
-        style={{ height, borderRadius: radius.lg }}
-      />
+      <Photo content={draft.content} label={t('media.snap.preview')} style={{ height }} />
     </>
   );
 }

@@ -36,7 +36,7 @@ export function SourceChoice({ isPreparing, onSelect }: SourceChoiceProps) {
   return (
     <View style={styles.row}>
       {SOURCES.map(({ source, Icon, colorName }) => (
-        <Card key={source} onPress={() => onSelect(source)} style={[styles.tile, styles.fill]}>
+        <Card key={source} onPress={() => onSelect(source)} style={[styles.tile, styles.option]}>
           <View style={[styles.badge, { backgroundColor: applyAlpha(colors[colorName], 0.14) }]}>
             <Icon size={28} strokeWidth={1.75} color={colors[colorName]} />
           </View>
@@ -51,7 +51,7 @@ export function SourceChoice({ isPreparing, onSelect }: SourceChoiceProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  fill: { flex: 1 },
+  option: { flex: 1, justifyContent: 'flex-start', paddingTop: spacing.xxl },
   tile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -28,7 +28,7 @@ export function KeepControl({ keep, holdProgress, holdProps }: HoldToKeep) {
           icon={Bookmark}
           text={t('media.keep.hold')}
           background={<Animated.View style={fillStyle} />}
-          style={styles.pill}
+          style={[styles.pill, { borderColor: colors.accent }]}
         />
       </SpringPressable>
       <Text variant="caption" align="center" maxScale={1.5}>
@@ -49,6 +49,6 @@ export function KeepControl({ keep, holdProgress, holdProps }: HoldToKeep) {
 }
 
 const styles = StyleSheet.create({
-  pill: { minHeight: 50, paddingHorizontal: spacing.xxl },
+  pill: { minHeight: 50, borderWidth: 1, paddingHorizontal: spacing.xxl },
   fill: { position: 'absolute', inset: 0, opacity: 0.55, transformOrigin: 'left' },
 });

@@ -45,7 +45,7 @@ export function OpenSnap({ media: { id, data }, ...photoProps }: OpenSnapProps) 
   ] as const;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { backgroundColor: background }]}>
       <Pressable
         {...holdToKeep.holdProps}
         accessible={false}
@@ -53,7 +53,7 @@ export function OpenSnap({ media: { id, data }, ...photoProps }: OpenSnapProps) 
         disabled={data.kept}
         style={StyleSheet.absoluteFill}
       >
-        <Photo {...photoProps} label={t('media.snap.name')} style={styles.fill} />
+        <Photo {...photoProps} hasBackdrop label={t('media.snap.name')} style={styles.fill} />
       </Pressable>
       <LinearGradient
         colors={scrimColors}

@@ -33,7 +33,7 @@ export function PlayerRow({ sourceId, voiceNote, onToggle }: PlayerRowProps) {
         <View style={styles.waveform}>
           <Waveform levels={waveform} color={colors.accent} progress={progress} />
         </View>
-        <Text variant="code" size={14} tone="muted" maxScale={1.4}>
+        <Text variant="code" size={14} tone="muted" maxScale={1.4} style={styles.timer}>
           {formatTimer(hasStarted ? positionSec : durationSec)}
         </Text>
       </SpringPressable>
@@ -45,5 +45,6 @@ export function PlayerRow({ sourceId, voiceNote, onToggle }: PlayerRowProps) {
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TARGET_SIZE },
+  timer: { letterSpacing: 0 },
   waveform: { flex: 1 },
 });

@@ -44,7 +44,7 @@ export function RecordingCard({ capture, mode }: { capture: VoiceCapture; mode: 
   return (
     <Card style={[styles.card, { borderColor: isCancelling ? colors.danger : colors.accent }]}>
       <View style={styles.heading}>
-        <Text role="timer" variant="code" size={15} maxScale={1.4}>
+        <Text role="timer" variant="code" size={15} maxScale={1.4} style={styles.timer}>
           {t('media.voice.elapsed', {
             elapsed: formatTimer(Math.floor(durationMs / SECOND_MS)),
             limit: formatTimer(MAX_VOICE_DURATION_SEC),
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  timer: { letterSpacing: 0 },
   instruction: { flexShrink: 1 },
 });

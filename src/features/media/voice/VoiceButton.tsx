@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
-import Square from 'lucide-react-native/icons/square';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { applyAlpha } from '../../../theme/color';
 import { DISABLED_OPACITY, iconSize, MIN_TARGET_SIZE, radius } from '../../../theme/tokens';
 import { useHoldToRecord } from './useHoldToRecord';
 
-const ICONS = { idle: Mic, recorded: Mic, held: Mic, cancelling: Trash2, handsFree: Square };
+const ICONS = { idle: Mic, recorded: Mic, held: Mic, cancelling: Trash2, handsFree: Check };
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 function RecordButton() {

@@ -15,11 +15,11 @@ const LABEL_TONES = {
   destructive: 'danger',
 } satisfies Record<string, TextTone>;
 
-export type ButtonVariant = keyof typeof LABEL_TONES;
+type ButtonVariant = keyof typeof LABEL_TONES;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
-  /** What a screen reader says in place of `label`. */
+  /** Defaults to `label`. */
   accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;

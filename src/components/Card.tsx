@@ -6,7 +6,7 @@ import { SpringPressable } from './SpringPressable';
 
 export interface CardProps {
   onPress?: () => void;
-  /** What a screen reader says in place of the card's content. */
+  /** The accessible name, which replaces the card's content for a screen reader. */
   label?: string;
   isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;

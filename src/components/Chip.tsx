@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { iconSize, MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
@@ -10,12 +9,11 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   emoji?: string;
-  icon?: LucideIcon;
   /** When defined, the chip is a radio button. */
   isSelected?: boolean;
 }
 
-export function Chip({ label, onPress, emoji, icon: Icon, isSelected }: ChipProps) {
+export function Chip({ label, onPress, emoji, isSelected }: ChipProps) {
   const { colors } = useTheme();
   const backgroundColor = isSelected ? colors.accent : colors.containerRaised;
   return (
@@ -27,9 +25,6 @@ export function Chip({ label, onPress, emoji, icon: Icon, isSelected }: ChipProp
       style={[styles.chip, { backgroundColor, borderColor: colors.border }]}
     >
       {emoji ? <Emoji emoji={emoji} size={iconSize.sm} /> : null}
-      {Icon && (
-        <Icon size={iconSize.sm} color={isSelected ? colors.accentForeground : colors.accent} />
-      )}
       <Text variant="calloutStrong" tone={isSelected ? 'onAccent' : 'default'} style={styles.label}>
         {label}
       </Text>

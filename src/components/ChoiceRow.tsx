@@ -3,7 +3,7 @@ import { useTheme } from '../hooks/useTheme';
 import { iconSize } from '../theme/tokens';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface ChoiceRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'value' | 'description'> {
+interface ChoiceRowProps extends Pick<ListRowProps, 'label' | 'description'> {
   isSelected: boolean;
   onPress: () => void;
 }

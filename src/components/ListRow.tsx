@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../hooks/useTextScale';
 import { useTheme } from '../hooks/useTheme';
-import { DISABLED_OPACITY, iconSize, spacing } from '../theme/tokens';
+import { iconSize, spacing } from '../theme/tokens';
 import { playHaptic } from './haptics';
 import { Text } from './Text';
 
@@ -19,7 +19,6 @@ export interface ListRowProps {
   /** Replaces the chevron of a pressable row. `null` shows nothing. */
   trailing?: ReactNode;
   isDestructive?: boolean;
-  isDisabled?: boolean;
   role?: 'button' | 'switch' | 'radio';
   isChecked?: boolean;
 }
@@ -64,9 +63,9 @@ function RowContent({
 }
 
 export function ListRow(props: ListRowProps) {
-  const { onPress, role = 'button', isChecked, isDisabled = false } = props;
+  const { onPress, role = 'button', isChecked } = props;
   const { colors } = useTheme();
-  const rowStyle = [styles.row, { borderTopColor: colors.border }, isDisabled && styles.disabled];
+  const rowStyle = [styles.row, { borderTopColor: colors.border }];
   if (!onPress) {
     return (
       <View style={rowStyle}>
@@ -78,7 +77,6 @@ export function ListRow(props: ListRowProps) {
     <Pressable
       role={role}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => {
         playHaptic('selection');
         onPress();
@@ -109,5 +107,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   text: { maxWidth: '100%' },
-  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -6,7 +6,7 @@ import { Drawing } from './art/Drawing';
 const STROKE_WIDTH = 7;
 
 /** `size` is the width. */
-export function Logo({ size = 32 }: { size?: number }) {
+export function Logo({ size }: { size: number }) {
   const { accent, accentSecondary } = useTheme().colors;
   const shapes = useMemo(
     () => drawLogo(accent, accentSecondary, STROKE_WIDTH),

@@ -8,7 +8,7 @@ import { buildSketchPath } from '../theme/sketchOutline';
 const OVERFLOW = 6;
 
 /** Draws two uneven strokes along the edge of its parent. */
-export function SketchOutline({ color }: { color?: string }) {
+export function SketchOutline() {
   const { colors } = useTheme();
   const [size, measureCanvas] = useLayoutSize();
   const width = size.width - 2 * OVERFLOW;
@@ -17,7 +17,7 @@ export function SketchOutline({ color }: { color?: string }) {
     <View aria-hidden onLayout={measureCanvas} style={styles.canvas}>
       {width > 0 && (
         <Svg {...size} viewBox={`${-OVERFLOW} ${-OVERFLOW} ${size.width} ${size.height}`}>
-          <G fill="none" stroke={color ?? colors.accent} strokeLinecap="round">
+          <G fill="none" stroke={colors.accent} strokeLinecap="round">
             <Path d={buildSketchPath(width, height, -4)} strokeWidth={1} opacity={0.5} />
             <Path d={buildSketchPath(width, height, 2.5)} strokeWidth={1.75} />
           </G>

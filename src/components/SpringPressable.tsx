@@ -11,7 +11,7 @@ import { playHaptic, type HapticKind } from './haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface SpringPressableProps extends Omit<PressableProps, 'style'> {
+interface SpringPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   haptic?: HapticKind;
 }

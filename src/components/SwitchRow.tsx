@@ -1,10 +1,7 @@
 import { ListRow, type ListRowProps } from './ListRow';
 import { SwitchIndicator } from './SwitchIndicator';
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'icon' | 'label' | 'description' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'description'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

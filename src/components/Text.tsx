@@ -42,6 +42,8 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={false}
+      // Keeps Korean words whole, as the system's labels do.
+      lineBreakStrategyIOS="standard"
       style={[textStyle, { color, textAlign: align }, style]}
       {...textProps}
     />

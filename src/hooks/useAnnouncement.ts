@@ -2,14 +2,14 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak `message` on mount, and whenever it changes. */
+/** Announces `message` to a screen reader on mount, and whenever it changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
 
-/** Has a screen reader speak `message` whenever it changes, but not on mount. */
+/** Announces `message` to a screen reader whenever it changes, but not on mount. */
 export function useChangeAnnouncement(message: string): void {
   const previousMessageRef = useRef(message);
 

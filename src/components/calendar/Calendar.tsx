@@ -18,6 +18,7 @@ import { OptionGrid } from './OptionGrid';
 const DEFAULT_MIN_DATE = '1930-01-01';
 const DEFAULT_FUTURE_YEAR_COUNT = 30;
 const MAX_WEEK_COUNT = 6;
+const DAYS_PER_WEEK = 7;
 
 export interface CalendarProps extends Partial<DateRange> {
   value: CalendarDate | null;
@@ -77,7 +78,15 @@ export function Calendar({ value, onChange, minDate = DEFAULT_MIN_DATE, maxDate 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  // A constant height keeps the arrows under the finger from one month to the next.
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    // In a narrow window, the card extends into the page margins.
+    minWidth: DAYS_PER_WEEK * MIN_TARGET_SIZE + spacing.xs,
+    paddingHorizontal: 0,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  // A constant height keeps the arrows at one position in every month.
   body: { height: MAX_WEEK_COUNT * MIN_TARGET_SIZE + spacing.xxl },
 });

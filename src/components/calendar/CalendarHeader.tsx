@@ -3,19 +3,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { addToDate, type CalendarDate } from '../../domain/calendarDate';
 import type { DateRange } from '../../domain/calendarGrid';
-import { useFormatter } from '../../hooks/useLocale';
-import { useTextScale } from '../../hooks/useTextScale';
+import { isCjkLanguage } from '../../domain/languages';
+import { useFormatter, useLanguage } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
 import { iconSize, MIN_TARGET_SIZE, radius, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { SpringPressable } from '../SpringPressable';
 import { Text } from '../Text';
-
-/** In a narrower window, the arrows do not fit beside the longest month name. */
-const MIN_WIDTH_FOR_ARROWS = 340;
 
 export type CalendarView = 'days' | 'month' | 'year';
 
@@ -37,9 +34,20 @@ function ListToggle({ unit, monthStart, view, onChangeView }: ListToggleProps) {
       aria-label={t(`common.calendar.${unit}`, { value: text })}
       aria-expanded={isExpanded}
       onPress={() => onChangeView(isExpanded ? 'days' : unit)}
-      style={[styles.toggle, { backgroundColor: colors.containerRaised }]}
+      style={[
+        styles.toggle,
+        unit === 'month' && styles.shrinkable,
+        { backgroundColor: colors.containerRaised },
+      ]}
     >
-      <Text variant="calloutStrong" tone={isExpanded ? 'accent' : 'default'} maxScale={1.3}>
+      <Text
+        variant="calloutStrong"
+        tone={isExpanded ? 'accent' : 'default'}
+        maxScale={1.2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.shrinkable}
+      >
         {text}
       </Text>
       <Chevron size={iconSize.sm} color={isExpanded ? colors.accent : colors.foreground} />
@@ -54,14 +62,14 @@ interface CalendarHeaderProps extends Omit<ListToggleProps, 'unit'> {
 
 export function CalendarHeader({ range, onChangeMonth, ...toggleProps }: CalendarHeaderProps) {
   const { t } = useTranslation();
-  const hasRoomForArrows = useWindowDimensions().width / useTextScale() >= MIN_WIDTH_FOR_ARROWS;
+  const isYearFirst = isCjkLanguage(useLanguage());
   const { monthStart, view } = toggleProps;
   const nextMonthStart = addToDate(monthStart, { months: 1 });
   return (
     <View style={styles.header}>
-      <ListToggle unit="month" {...toggleProps} />
-      <ListToggle unit="year" {...toggleProps} />
-      {hasRoomForArrows && view === 'days' && (
+      <ListToggle unit={isYearFirst ? 'year' : 'month'} {...toggleProps} />
+      <ListToggle unit={isYearFirst ? 'month' : 'year'} {...toggleProps} />
+      {view === 'days' && (
         <View style={styles.arrows}>
           <IconButton
             icon={ChevronLeft}
@@ -84,15 +92,16 @@ export function CalendarHeader({ range, onChangeMonth, ...toggleProps }: Calenda
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: 6, paddingLeft: spacing.xs },
+  header: { flexDirection: 'row', gap: 6, paddingLeft: spacing.sm },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: MIN_TARGET_SIZE,
-    paddingLeft: 14,
-    paddingRight: 10,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radius.pill,
   },
+  shrinkable: { flexShrink: 1 },
   arrows: { flexDirection: 'row', marginLeft: 'auto' },
 });

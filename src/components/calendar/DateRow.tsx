@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import type { CalendarDate } from '../../domain/calendarDate';
@@ -11,19 +10,11 @@ import { Calendar, type CalendarProps } from './Calendar';
 interface DateRowProps extends CalendarProps {
   label: string;
   value: CalendarDate;
-  icon?: LucideIcon;
   dateStyle?: DateStyle;
 }
 
 /** A row that opens a calendar in a sheet. Choosing a day closes the sheet. */
-export function DateRow({
-  label,
-  value,
-  onChange,
-  icon = CalendarIcon,
-  dateStyle = 'full',
-  ...range
-}: DateRowProps) {
+export function DateRow({ label, value, onChange, dateStyle = 'full', ...range }: DateRowProps) {
   const { formatDate } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -35,7 +26,7 @@ export function DateRow({
   return (
     <>
       <ListRow
-        icon={icon}
+        icon={CalendarIcon}
         label={label}
         value={formatDate(value, dateStyle)}
         onPress={() => setIsOpen(true)}

@@ -88,8 +88,14 @@ export function OptionGrid({
 }
 
 const styles = StyleSheet.create({
-  viewport: { marginTop: spacing.sm },
-  grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-evenly' },
+  viewport: { marginTop: spacing.sm, marginHorizontal: spacing.sm },
+  grid: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'space-evenly',
+    paddingBottom: spacing.xs,
+  },
   option: {
     width: `${Math.floor(100 / COLUMN_COUNT)}%`,
     height: ROW_HEIGHT,

@@ -17,15 +17,7 @@ import { useSheetLifecycle } from './useSheetLifecycle';
 const ANIMATION = { duration: motion.normalMs, easing: Easing.out(Easing.cubic) };
 
 export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost: boolean }) {
-  const {
-    title,
-    headerTrailing,
-    footer,
-    isScrollable = true,
-    children,
-    status,
-    onRequestClose,
-  } = entry;
+  const { title, footer, isScrollable = true, children, status, onRequestClose } = entry;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { sheetRef, requestCloseAfterDrag } = useSheetLifecycle(entry, isTopmost);
@@ -67,6 +59,7 @@ export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost:
             animationConfigs={ANIMATION}
             enableDynamicSizing={false}
             enableOverDrag={false}
+            // Any other factor pads the sheet, which then overflows its container.
             overDragResistanceFactor={0}
             enablePanDownToClose
             handleComponent={null}
@@ -83,7 +76,7 @@ export function SheetFrame({ entry, isTopmost }: { entry: SheetEntry; isTopmost:
               ]}
             >
               <View onLayout={measureHeader}>
-                <SheetHeader title={title} trailing={headerTrailing} onClose={onRequestClose} />
+                <SheetHeader title={title} onClose={onRequestClose} />
               </View>
               {isScrollable ? (
                 <SheetScrollView onContentHeightChange={setContentHeight}>

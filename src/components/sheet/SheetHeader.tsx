@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,11 +8,10 @@ import { Text } from '../Text';
 
 interface SheetHeaderProps {
   title: string;
-  trailing: ReactNode;
   onClose: () => void;
 }
 
-export function SheetHeader({ title, trailing, onClose }: SheetHeaderProps) {
+export function SheetHeader({ title, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -29,7 +27,6 @@ export function SheetHeader({ title, trailing, onClose }: SheetHeaderProps) {
         >
           {title}
         </Text>
-        {trailing}
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </View>
     </View>

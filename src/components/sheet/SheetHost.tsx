@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SheetFrame } from './SheetFrame';
-import { createSheetStack, SheetStackContext } from './sheetStack';
+import { createSheetStack, ParentSheetStatusContext, SheetStackContext } from './sheetStack';
 
 /** Draws the mounted sheets over `children`. Screen readers reach only the topmost layer. */
 export function SheetHost({ children }: PropsWithChildren) {
@@ -16,7 +16,9 @@ export function SheetHost({ children }: PropsWithChildren) {
           {children}
         </View>
         {entries.map((entry) => (
-          <SheetFrame key={entry.id} entry={entry} isTopmost={entry === topmostEntry} />
+          <ParentSheetStatusContext key={entry.id} value={entry.status}>
+            <SheetFrame entry={entry} isTopmost={entry === topmostEntry} />
+          </ParentSheetStatusContext>
         ))}
       </View>
     </SheetStackContext>

@@ -1,13 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { useId, useLayoutEffect } from 'react';
+import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { useSheetStack, type SheetEntry } from './sheetStack';
+import { ParentSheetStatusContext, useSheetStack, type SheetEntry } from './sheetStack';
 
 /** Shows a sheet in `SheetHost`, above every screen, for as long as it is mounted. */
 export function SheetPortal(props: Omit<SheetEntry, 'id' | 'status'>) {
   const id = useId();
   const stack = useSheetStack();
-  const isScreenFocused = useIsFocused();
+  const isParentHidden = useContext(ParentSheetStatusContext) === 'hidden';
+  const status = useIsFocused() && !isParentHidden ? 'open' : 'hidden';
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -18,8 +19,8 @@ export function SheetPortal(props: Omit<SheetEntry, 'id' | 'status'>) {
   }, [stack, id]);
 
   useLayoutEffect(() => {
-    stack.upsertSheet({ ...props, id, status: isScreenFocused ? 'open' : 'hidden' });
-  }, [stack, id, props, isScreenFocused]);
+    stack.upsertSheet({ ...props, id, status });
+  }, [stack, id, props, status]);
 
   return null;
 }

@@ -6,7 +6,6 @@ export interface SheetContent {
   title: string;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  headerTrailing?: ReactNode;
   /** When false, the sheet has full height and `children` fill it without padding. */
   isScrollable?: boolean;
   children?: ReactNode;
@@ -20,7 +19,7 @@ export interface SheetEntry extends SheetContent {
 }
 
 /** The mounted sheets, from bottom to top. */
-export interface SheetStack extends Observable<readonly SheetEntry[]> {
+interface SheetStack extends Observable<readonly SheetEntry[]> {
   upsertSheet: (entry: SheetEntry) => void;
   closeSheet: (id: string) => void;
   removeSheet: (id: string) => void;
@@ -48,6 +47,9 @@ export function createSheetStack(): SheetStack {
 
   return { ...observable, upsertSheet, closeSheet, removeSheet };
 }
+
+/** The status of the enclosing sheet. A sheet's content cannot read its screen's focus. */
+export const ParentSheetStatusContext = createContext<SheetEntry['status'] | null>(null);
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 

@@ -1,10 +1,11 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { motion } from '../../theme/tokens';
 import { useSheetStack, type SheetEntry } from './sheetStack';
 
-/** Keeps a `BottomSheet` in step with its entry, and handles Android's back button. */
+/** Synchronises a `BottomSheet` with its entry, and handles Android's back button. */
 export function useSheetLifecycle(
   { id, title, status, onRequestClose }: SheetEntry,
   isTopmost: boolean,
@@ -20,14 +21,12 @@ export function useSheetLifecycle(
     return () => clearTimeout(timer);
   }, [stack, id, status]);
 
-  // A sheet that stays mounted after a drag has declined to close, so it returns.
+  // Reopens a sheet that was dragged closed, if `onRequestClose` left it mounted.
   useEffect(() => {
     if (dragCloseCount > 0 && status === 'open') sheetRef.current?.expand();
   }, [dragCloseCount, status]);
 
-  useEffect(() => {
-    if (isTopmost) AccessibilityInfo.announceForAccessibility(title);
-  }, [isTopmost, title]);
+  useAnnouncement(isTopmost ? title : undefined);
 
   useEffect(() => {
     if (!isTopmost || Platform.OS !== 'android') return;

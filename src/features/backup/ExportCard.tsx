@@ -11,7 +11,7 @@ import { findExportedProfile } from '../../runtime/backup/exporterIdentity';
 import type { ExportData } from '../../runtime/backup/exportFormat';
 import { spacing } from '../../theme/tokens';
 
-/** Says whose story an export holds, and when it was made. */
+/** Shows the couple's initials and the date of the export. */
 export function ExportCard({ data }: { data: ExportData }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();

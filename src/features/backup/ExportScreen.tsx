@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -15,7 +16,6 @@ import { listExportableRecords } from '../../runtime/backup/writeExport';
 import { selectCouple } from '../../store/selectors';
 import { BackupHero } from './BackupHero';
 import { ContentsList } from './ContentsList';
-import { LabelledProgress } from './LabelledProgress';
 
 function ExportButton() {
   const { t } = useTranslation();

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SectionLabel } from '../../components/SectionLabel';
+import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
 import { findExportedProfile, type Exporter } from '../../runtime/backup/exporterIdentity';
 import type { ExportData } from '../../runtime/backup/exportFormat';
-import { spacing } from '../../theme/tokens';
 
 interface ExporterQuestionProps {
   data: ExportData;
@@ -20,25 +17,13 @@ export function ExporterQuestion({ data, exporter, onChange }: ExporterQuestionP
     { value: 'self', label: t('backup.import.exporterSelf') },
     { value: 'partner', label: t('backup.import.exporterPartner') },
   ] as const;
+  const question = t('backup.import.exporterQuestion');
   return (
-    <View style={styles.question}>
-      <SectionLabel title={t('backup.import.exporterQuestion')} />
-      <SegmentedControl
-        label={t('backup.import.exporterQuestion')}
-        options={options}
-        value={exporter}
-        onChange={onChange}
-      />
-      {name ? (
-        <Text variant="caption" tone="muted" style={styles.hint}>
-          {t('backup.import.exporterHint', { name })}
-        </Text>
-      ) : null}
-    </View>
+    <Section
+      title={question}
+      footnote={name ? t('backup.import.exporterHint', { name }) : undefined}
+    >
+      <SegmentedControl label={question} options={options} value={exporter} onChange={onChange} />
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { gap: spacing.sm },
-  hint: { paddingHorizontal: spacing.xs },
-});

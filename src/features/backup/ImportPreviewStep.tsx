@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { identifyExporter, type Exporter } from '../../runtime/backup/exporterIdentity';
@@ -10,7 +11,6 @@ import { ExportCard } from './ExportCard';
 import { ExporterQuestion } from './ExporterQuestion';
 import { ImportLayout } from './ImportLayout';
 import { ImportSummary } from './ImportSummary';
-import { LabelledProgress } from './LabelledProgress';
 
 interface ImportPreviewStepProps {
   file: ExportFile;

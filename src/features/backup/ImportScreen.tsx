@@ -7,12 +7,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { Notice } from '../../components/Notice';
 import { ImportError } from '../../runtime/backup/ImportError';
 import { BackupHero } from './BackupHero';
 import { ImportLayout } from './ImportLayout';
 import { ImportPreviewStep } from './ImportPreviewStep';
-import { LabelledProgress } from './LabelledProgress';
 import { useExportFile } from './useExportFile';
 
 function FileError({ error }: { error: Error }) {

@@ -1,24 +1,21 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { encodeJson, EXPORT_BYTES, importBytes, readExportData } from '../../../test/exportFiles';
 import { createPairedRuntimes } from '../../../test/fakes/pairedRuntimes';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { startOnboardedRuntime, startRuntime } from '../../../test/startRuntime';
 
 async function chooseFile({ runtime, services }, bytes) {
   services.documentPicker.nextBytes = bytes;
   await renderApp(runtime, '/import');
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
-}
-
-async function pressImport() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Import' }));
+  await pressButton('Choose a file');
 }
 
 it('passes an export to the share sheet', async () => {
   const { runtime, services } = await startOnboardedRuntime();
   await renderApp(runtime, '/export');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Export my story' }));
+  await pressButton('Export my story');
 
   expect(readExportData(services.shareSheet.sharedFiles[0].bytes).partnerNickname).toBe('Ren');
 });
@@ -26,12 +23,12 @@ it('passes an export to the share sheet', async () => {
 it('imports before onboarding', async () => {
   await chooseFile(await startRuntime(), EXPORT_BYTES);
 
-  await pressImport();
+  await pressButton('Import');
 
   expect(await screen.findByRole('button', { name: 'See our days' })).toBeOnTheScreen();
 });
 
-it('names the cause when a file is refused', async () => {
+it('shows the cause when a file is rejected', async () => {
   await chooseFile(
     await startOnboardedRuntime(),
     encodeJson({ format: 'twoglow', formatVersion: 2 }),
@@ -40,7 +37,7 @@ it('names the cause when a file is refused', async () => {
   expect(await screen.findByText(/A newer version of Twoglow/)).toBeOnTheScreen();
 });
 
-it('writes nothing when a file is refused', async () => {
+it('writes nothing when a file is rejected', async () => {
   const device = await startOnboardedRuntime();
   const expectedItems = new Map(device.services.storage.items);
 
@@ -50,7 +47,7 @@ it('writes nothing when a file is refused', async () => {
   expect(device.services.storage.items).toEqual(expectedItems);
 });
 
-it('says so when a file adds nothing', async () => {
+it('reports a file without new records', async () => {
   const device = await startRuntime();
   await importBytes(device, EXPORT_BYTES);
 
@@ -64,16 +61,16 @@ it('shows a storage failure during an import', async () => {
   await chooseFile(device, EXPORT_BYTES);
   device.services.storage.isFull = true;
 
-  await pressImport();
+  await pressButton('Import');
 
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
 });
 
-it("asks before sending another couple's story to the partner", async () => {
+it("requires confirmation to import another couple's export while paired", async () => {
   const { first } = await createPairedRuntimes();
   await chooseFile(first, EXPORT_BYTES);
 
-  await pressImport();
+  await pressButton('Import');
 
   expect(await screen.findByRole('button', { name: 'Import and share' })).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ it('opens from the reminder that launched the app', async () => {
   expect(await screen.findByRole('heading', { name: 'Leather' })).toBeOnTheScreen();
 });
 
-it('offers the system settings after notification permission is refused', async () => {
+it('opens the system settings after notification permission is denied', async () => {
   const { runtime, services } = await startOnboardedRuntime();
   services.notifications.promptAnswer = 'denied';
   await renderApp(runtime, '/countdown/day-1000');
@@ -41,7 +41,7 @@ it("has no sharing switch for the partner's plan", async () => {
   expect(screen.queryByRole('switch', { name: 'Share with Ren' })).not.toBeOnTheScreen();
 });
 
-it('leads to Premium when a free user edits', async () => {
+it('opens Premium when a free user edits', async () => {
   const { view } = await renderPartnerPlan({ isPremium: false });
 
   await pressButton('Edit');

@@ -14,6 +14,7 @@ import { useIsPremium } from '../../hooks/usePremium';
 import { useTarget } from '../../hooks/useTarget';
 import { selectCouple } from '../../store/selectors';
 import { EditPlanSheet } from '../plans/form/EditPlanSheet';
+import { openPremium } from '../premium/openPremium';
 import { CountdownEffects } from './CountdownEffects';
 import { CountdownFacts } from './CountdownFacts';
 import { CountdownHero } from './CountdownHero';
@@ -48,9 +49,7 @@ function CountdownDetails({ initialId }: { initialId: string }) {
       <IconButton
         icon={Pencil}
         label={t('common.edit')}
-        onPress={() =>
-          isPremium ? setSheet({ name: 'edit', target }) : router.navigate('/premium')
-        }
+        onPress={() => (isPremium ? setSheet({ name: 'edit', target }) : openPremium())}
       />
     </>
   );

@@ -53,7 +53,7 @@ export function OnboardingFooter({ control, isSaving, onSubmit }: OnboardingFoot
           variant="plain"
           size="compact"
           label={t('onboarding.haveCode')}
-          onPress={() => router.push('/pair')}
+          onPress={() => router.navigate('/pair')}
           style={styles.codeButton}
         />
       )}

@@ -19,7 +19,7 @@ export function OnboardingHeader() {
         variant="plain"
         size="compact"
         label={t('onboarding.import')}
-        onPress={() => router.push('/import')}
+        onPress={() => router.navigate('/import')}
         style={styles.importButton}
       />
     </View>

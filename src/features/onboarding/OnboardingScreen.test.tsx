@@ -12,7 +12,7 @@ async function renderOnboarding(languageTag = 'en-GB') {
   return { ...device, view: await renderApp(device.runtime) };
 }
 
-it('shows the count that the chosen date gives', async () => {
+it('shows the day count of the selected date', async () => {
   await renderOnboarding();
 
   await pressButton('2 January 2027');
@@ -32,7 +32,7 @@ it('saves the start date and the trimmed names', async () => {
   expect([selectOwnName(store), selectPartnerName(store)]).toEqual(['Mia', 'Ren']);
 });
 
-it('asks for a date before it continues', async () => {
+it('reports a missing date on submit', async () => {
   await renderOnboarding();
 
   await pressButton('Continue');
@@ -57,7 +57,7 @@ it('turns includesToday on in Korean', async () => {
 it.each([
   ['I have a code from my partner', '/pair'],
   ['Import a story', '/import'],
-])('leads from "%s" to %s', async (label, expectedPath) => {
+])('navigates from "%s" to %s', async (label, expectedPath) => {
   const { view } = await renderOnboarding();
 
   await pressButton(label);

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useLocale';
 import { useStartOfToday } from '../../hooks/useTime';
 
-/** Says what the counter would show for `couple`. */
+/** Shows the day count that results from `couple`. */
 export function StartDateSummary({ couple }: { couple: CoupleData }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();

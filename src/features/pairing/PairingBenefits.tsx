@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Entrance } from '../../components/Entrance';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { iconSize, spacing } from '../../theme/tokens';
-import { useIsCompactLayout } from './useIsCompactLayout';
 
 const BENEFITS = [
   { name: 'story', Icon: BookHeart },

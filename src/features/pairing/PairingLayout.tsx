@@ -4,9 +4,9 @@ import { AccentHeadline } from '../../components/AccentHeadline';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
 import { PairingRings, type RingsState } from './PairingRings';
-import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface PairingLayoutProps {
   rings: RingsState;

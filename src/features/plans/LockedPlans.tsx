@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
@@ -10,9 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { AccentHeadline } from '../../components/AccentHeadline';
 import { Button } from '../../components/Button';
 import { FeaturedCard } from '../../components/FeaturedCard';
+import { FeatureLine } from '../../components/FeatureLine';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../theme/tokens';
-import { FeatureLine } from '../premium/FeatureLine';
+import { openPremium } from '../premium/openPremium';
 import { ArcLabels } from './ArcLabels';
 import { FeaturedHeading } from './FeaturedHeading';
 import { ProgressArc } from './ProgressArc';
@@ -24,13 +24,7 @@ export function LockedPlans({ header }: { header: ReactNode }) {
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          icon={Lock}
-          label={t('plans.locked.unlock')}
-          onPress={() => router.navigate('/premium')}
-        />
-      }
+      footer={<Button icon={Lock} label={t('plans.locked.unlock')} onPress={openPremium} />}
     >
       <FeaturedCard>
         <FeaturedHeading

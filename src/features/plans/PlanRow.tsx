@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { DaysAwayCount } from '../../components/DaysAwayCount';
 import { Emoji } from '../../components/Emoji';
 import { SpringPressable } from '../../components/SpringPressable';
 import { Text } from '../../components/Text';
 import { getCountdownPath } from '../../domain/countdownPath';
 import type { Plan } from '../../domain/records';
-import { useFormatter } from '../../hooks/useLocale';
 import { useIsLargeText } from '../../hooks/useTextScale';
 import { useTheme } from '../../hooks/useTheme';
 import { formatDaysAway } from '../../i18n/targetText';
@@ -17,28 +17,6 @@ import { PlanDateLine } from './PlanDateLine';
 import { usePlanSummary } from './usePlanSummary';
 
 const EMOJI_TILE_SIZE = 48;
-
-function DaysAwayCount({ daysAway }: { daysAway: number }) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
-  if (daysAway === 0) {
-    return (
-      <Text variant="subheading" tone="highlight">
-        {t('targets.today')}
-      </Text>
-    );
-  }
-  return (
-    <View style={styles.count}>
-      <Text variant="title" tone="accent">
-        {formatNumber(daysAway)}
-      </Text>
-      <Text variant="caption" tone="muted">
-        {t('targets.dayUnit', { count: daysAway })}
-      </Text>
-    </View>
-  );
-}
 
 /** `children` are controls below the plan's summary. */
 export function PlanRow({ plan, children }: { plan: Plan; children?: ReactNode }) {
@@ -66,7 +44,7 @@ export function PlanRow({ plan, children }: { plan: Plan; children?: ReactNode }
             </Text>
           )}
         </View>
-        {isUpcoming && !isLargeText && <DaysAwayCount daysAway={daysAway} />}
+        {isUpcoming && !isLargeText && <DaysAwayCount daysAway={daysAway} size={28} />}
       </SpringPressable>
       {children}
     </Card>
@@ -90,5 +68,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: { flex: 1, gap: spacing.xxs },
-  count: { alignItems: 'flex-end' },
 });

@@ -27,7 +27,7 @@ async function fillForm(title: string) {
   await userEvent.paste(await screen.findByLabelText('Title'), title);
 }
 
-it('leads a free user from the lock to Premium', async () => {
+it('opens Premium from the locked tab', async () => {
   const { view } = await renderPlans({ isPremium: false });
 
   await pressButton('Unlock with Premium');
@@ -35,7 +35,7 @@ it('leads a free user from the lock to Premium', async () => {
   expect(view.getPathname()).toBe('/premium');
 });
 
-it('leads to Premium when a free user with plans adds another', async () => {
+it('opens Premium when a free user with plans adds another', async () => {
   const { view } = await renderPlans({ isPremium: false, planFields: {} });
 
   await pressButton('Add a plan');
@@ -65,7 +65,7 @@ it('adds a past plan to Our Story', async () => {
 });
 
 describe('form', () => {
-  it('names an invalid field and keeps its text', async () => {
+  it('keeps the text of a field that fails validation', async () => {
     const title = 'a'.repeat(61);
     await renderPlans();
     await fillForm(title);

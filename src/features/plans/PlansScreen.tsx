@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -12,15 +12,12 @@ import type { PlanKind } from '../../domain/recordData';
 import { useAreRecordsLoaded, useRecords } from '../../hooks/useAppStore';
 import { useIsPremium } from '../../hooks/usePremium';
 import { useStartOfToday } from '../../hooks/useTime';
+import { openPremium } from '../premium/openPremium';
 import { EmptyPlans } from './EmptyPlans';
 import { FeaturedPlanCard } from './FeaturedPlanCard';
 import { NewPlanSheet } from './form/NewPlanSheet';
 import { LockedPlans } from './LockedPlans';
 import { PlanList } from './PlanList';
-
-function openPremium(): void {
-  router.navigate('/premium');
-}
 
 export function PlansScreen() {
   const { t } = useTranslation();
@@ -71,6 +68,7 @@ export function PlansScreen() {
         <LockedPlans header={header} />
       ) : (
         <Screen header={header} isScrollable={isEmpty}>
+          {!isLoaded && plans.length === 0 && <LoadingIndicator />}
           {isEmpty && <EmptyPlans onAdd={addPlan} />}
           {plans.length > 0 && <PlanList groups={groups} header={listHeader} />}
         </Screen>

@@ -1,16 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '../../components/art/Drawing';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../hooks/useTheme';
 import { drawProgressArc, PROGRESS_ARC_BOUNDS } from '../../theme/art/progressArc';
 import { spacing } from '../../theme/tokens';
 
 export function ProgressArc({ progress }: { progress: number }) {
   const theme = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ width }, measureFrame] = useLayoutSize();
   const shapes = useMemo(() => drawProgressArc(theme, progress), [theme, progress]);
   return (
-    <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.frame} onLayout={measureFrame}>
       <Drawing shapes={shapes} bounds={PROGRESS_ARC_BOUNDS} width={width} />
     </View>
   );

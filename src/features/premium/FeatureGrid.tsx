@@ -6,9 +6,9 @@ import Plane from 'lucide-react-native/icons/plane';
 import Smile from 'lucide-react-native/icons/smile';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FeatureLine } from '../../components/FeatureLine';
 import { useIsLargeText } from '../../hooks/useTextScale';
 import { spacing } from '../../theme/tokens';
-import { FeatureLine } from './FeatureLine';
 
 const FEATURES = [
   ['plans', Plane],

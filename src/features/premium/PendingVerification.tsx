@@ -7,7 +7,7 @@ import { StatusCard } from './StatusCard';
 
 export function PendingVerification() {
   const { t } = useTranslation();
-  const retry = useAction(useRuntime().premium.retryVerification);
+  const retryVerification = useAction(useRuntime().premium.retryVerification);
   return (
     <>
       <StatusCard
@@ -18,8 +18,8 @@ export function PendingVerification() {
       <Button
         variant="secondary"
         label={t('premium.pending.action')}
-        isLoading={retry.isPending}
-        onPress={retry.run}
+        isLoading={retryVerification.isPending}
+        onPress={retryVerification.run}
       />
     </>
   );

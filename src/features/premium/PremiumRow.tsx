@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { openPremium } from './openPremium';
 import { usePremiumStatus } from './usePremiumStatus';
 
 export function PremiumRow() {
@@ -12,7 +12,7 @@ export function PremiumRow() {
       icon={Sparkles}
       label={t('common.premium')}
       value={t(`premium.status.${status}`)}
-      onPress={() => router.navigate('/premium')}
+      onPress={openPremium}
     />
   );
 }

@@ -39,7 +39,7 @@ export function PurchaseForm({ offerings, initialOffering }: PurchaseFormProps) 
   const [selectedPlan, setSelectedPlan] = useState(initialOffering.plan);
   const selected = offerings.find(({ plan }) => plan === selectedPlan) ?? initialOffering;
   const { label, terms } = usePurchaseText(selected);
-  const purchase = useAction(useRuntime().premium.purchasePlan, {
+  const purchasePlan = useAction(useRuntime().premium.purchasePlan, {
     onSuccess(outcome) {
       if (outcome === 'purchased') playHaptic('success');
       if (outcome === 'refused') showToast(t('premium.purchase.refused'), 'error');
@@ -61,9 +61,9 @@ export function PurchaseForm({ offerings, initialOffering }: PurchaseFormProps) 
       </View>
       <Button
         label={label}
-        isLoading={purchase.isPending}
+        isLoading={purchasePlan.isPending}
         style={styles.button}
-        onPress={() => purchase.run(selected.plan)}
+        onPress={() => purchasePlan.run(selected.plan)}
       />
       <Text variant="caption" tone="muted" align="center">
         {terms}

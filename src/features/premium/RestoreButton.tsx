@@ -7,7 +7,7 @@ import { useToast } from '../../hooks/useToast';
 export function RestoreButton() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const restore = useAction(useRuntime().premium.restorePurchase, {
+  const restorePurchase = useAction(useRuntime().premium.restorePurchase, {
     onSuccess: (outcome) =>
       showToast(t(`premium.restore.${outcome}`), outcome === 'restored' ? 'success' : 'error'),
     getErrorMessage: () => t('premium.purchase.unreachable'),
@@ -17,8 +17,8 @@ export function RestoreButton() {
       variant="plain"
       size="compact"
       label={t('premium.restore.action')}
-      isLoading={restore.isPending}
-      onPress={restore.run}
+      isLoading={restorePurchase.isPending}
+      onPress={restorePurchase.run}
     />
   );
 }

@@ -13,8 +13,8 @@ export function ReminderPromptCard() {
   const showToast = useToast();
   const isDismissed = useSetting('isReminderPromptDismissed');
   const hasRequestedPermission = useSetting('hasRequestedNotificationPermission');
-  const dismiss = useAction(() => store.updateSettings({ isReminderPromptDismissed: true }));
-  const enable = useAction(reminders.enableReminders, {
+  const dismissPrompt = useAction(() => store.updateSettings({ isReminderPromptDismissed: true }));
+  const enableReminders = useAction(reminders.enableReminders, {
     onSuccess(permission) {
       if (permission === 'granted') showToast(t('reminders.prompt.enabled'));
       else showToast(t('reminders.prompt.refused'), 'error');
@@ -26,8 +26,8 @@ export function ReminderPromptCard() {
     <Notice
       icon={BellRing}
       message={t('reminders.prompt.message')}
-      action={{ label: t('reminders.prompt.action'), onPress: enable.run }}
-      onDismiss={() => dismiss.run()}
+      action={{ label: t('reminders.prompt.action'), onPress: enableReminders.run }}
+      onDismiss={dismissPrompt.run}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -11,11 +10,11 @@ import { useAction } from '../../hooks/useAction';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import { selectIsPaired } from '../../store/selectors';
+import { LinkRow } from './LinkRow';
 
 /** Deleting the couple makes the root layout replace Settings with Onboarding. */
 export function DeleteAllDataRow() {
   const { t } = useTranslation();
-  const router = useRouter();
   const isPaired = useAppStore(selectIsPaired);
   const deleteAllData = useAction(useRuntime().deleteAllData);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -39,11 +38,7 @@ export function DeleteAllDataRow() {
         >
           {isPaired && <Text tone="muted">{t('settings.deleteAll.pairedMessage')}</Text>}
           <ListGroup>
-            <ListRow
-              icon={Download}
-              label={t('settings.deleteAll.exportFirst')}
-              onPress={() => router.push('/export')}
-            />
+            <LinkRow icon={Download} label={t('settings.deleteAll.exportFirst')} href="/export" />
           </ListGroup>
         </ConfirmationSheet>
       )}

@@ -20,17 +20,25 @@ it('shows a changed name', async () => {
   expect(await screen.findByText('Mia & Bear')).toBeOnTheScreen();
 });
 
-it('leaves a switch off and reports the failure when storage is full', async () => {
+it('reports a failed write of a switch', async () => {
   const { services } = await renderSettings();
   services.storage.isFull = true;
 
   await userEvent.press(screen.getByRole('switch', { name: /^Count today too/ }));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
+});
+
+it('leaves a switch off after a failed write', async () => {
+  const { services } = await renderSettings();
+  services.storage.isFull = true;
+
+  await userEvent.press(screen.getByRole('switch', { name: /^Count today too/ }));
+
   expect(screen.getByRole('switch', { name: /^Count today too/ })).not.toBeChecked();
 });
 
-it('applies a language at once', async () => {
+it('applies a language without a restart', async () => {
   const { runtime } = await renderSettings();
 
   await pressButton(/^Language/);

@@ -17,7 +17,7 @@ export function MomentActions({ moment, onDeleted }: { moment: Moment; onDeleted
       <ListRow
         icon={Share}
         label={t('story.form.share')}
-        onPress={() => router.push({ pathname: '/share', params: { id: moment.id } })}
+        onPress={() => router.navigate({ pathname: '/share', params: { id: moment.id } })}
       />
       <ListRow
         icon={Trash}

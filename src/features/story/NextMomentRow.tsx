@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { iconSize, radius, spacing } from '../../theme/tokens';
 import { timelineStyles } from './timelineStyles';
 
-/** Ends the timeline with a way to continue it. */
+/** The timeline's footer, which adds a moment. */
 export function NextMomentRow({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

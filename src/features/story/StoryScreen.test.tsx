@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { buildMomentData } from '../../../test/builders';
 import { pressButton } from '../../../test/pressButton';
@@ -41,7 +42,7 @@ describe('the timeline', () => {
     expect(screen.getAllByText('First trip').length).toBeLessThan(40);
   });
 
-  it('offers a screen reader the deletion that a swipe starts', async () => {
+  it('deletes a moment through its accessibility action', async () => {
     await renderStory([{}]);
 
     fireEvent(screen.getByRole('button', { name: /^First trip/ }), 'accessibilityAction', {
@@ -52,7 +53,7 @@ describe('the timeline', () => {
     expect(screen.getByText('Add your first moment')).toBeOnTheScreen();
   });
 
-  it('opens the moment that the route names', async () => {
+  it('opens the moment of the momentId parameter', async () => {
     const { runtime, store } = await startOnboardedRuntime();
     const momentId = await store.createRecord('moment', buildMomentData());
 
@@ -63,7 +64,7 @@ describe('the timeline', () => {
 });
 
 describe('the form', () => {
-  it('starts from a suggestion', async () => {
+  it('prefills the title and emoji from a suggestion', async () => {
     await renderStory();
 
     await pressButton('First kiss');
@@ -117,7 +118,7 @@ describe('the form', () => {
     expect(store.records.listRecords('moment')).toHaveLength(1);
   });
 
-  it('closes without a question when nothing was entered', async () => {
+  it('closes without confirmation when it is unchanged', async () => {
     await renderStory();
     await pressButton('Add a moment');
 
@@ -134,6 +135,16 @@ describe('the form', () => {
     goBackFromSheet('Date');
 
     expect(screen.getByRole('heading', { name: 'New moment' })).toBeOnTheScreen();
+  });
+
+  it('hides a nested sheet while another screen is open', async () => {
+    await renderStory();
+    await pressButton('Add a moment');
+    await pressButton(/^Date/);
+
+    act(() => router.navigate('/privacy'));
+
+    expect(await screen.findByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
   });
 
   it('discards the input after confirmation', async () => {

@@ -23,7 +23,7 @@ export const TimelineStrands = memo(function TimelineStrands({
   const { colors } = useTheme();
   const offset = isMirrored ? -STRAND_OFFSET : STRAND_OFFSET;
 
-  function traceStrand(x: number): string {
+  function buildStrandPath(x: number): string {
     const topHalf = hasTopHalf ? `M 0 0 Q ${x} 20 ${x} 50` : `M ${x} 50`;
     return hasBottomHalf ? `${topHalf} Q ${x} 80 0 100` : topHalf;
   }
@@ -38,8 +38,8 @@ export const TimelineStrands = memo(function TimelineStrands({
         fill="none"
         strokeWidth={1.75}
       >
-        <Path d={traceStrand(offset)} stroke={colors.accentSecondary} />
-        <Path d={traceStrand(-offset)} stroke={colors.accent} />
+        <Path d={buildStrandPath(offset)} stroke={colors.accentSecondary} />
+        <Path d={buildStrandPath(-offset)} stroke={colors.accent} />
       </Svg>
     </View>
   );

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Theme } from '../../theme/themes';
+import { openPremium } from '../premium/openPremium';
 import { useThemeStatus } from './useThemeStatus';
 
 function returnToHome(): void {
@@ -22,9 +23,7 @@ export function ApplyThemeButton({ theme }: { theme: Theme }) {
 
   switch (status) {
     case 'locked':
-      return (
-        <Button icon={Lock} label={t('themes.unlock')} onPress={() => router.push('/premium')} />
-      );
+      return <Button icon={Lock} label={t('themes.unlock')} onPress={openPremium} />;
     case 'available':
       return <Button label={t('themes.apply')} onPress={() => applyTheme.run()} />;
     case 'active':

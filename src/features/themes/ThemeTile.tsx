@@ -24,7 +24,7 @@ export function ThemeTile({ theme, couple, width }: ThemeThumbnailProps) {
   return (
     <SpringPressable
       aria-label={status === 'available' ? name : t(`themes.${status}Label`, { theme: name })}
-      onPress={() => router.push(`/themes/${theme.id}`)}
+      onPress={() => router.navigate(`/themes/${theme.id}`)}
       style={[styles.tile, { width }, status === 'active' && { borderColor: screenColors.accent }]}
     >
       <View style={[styles.picture, { backgroundColor: theme.colors.background }]}>

@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { grantPremium } from '../../../test/fakes/premiumGrant';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { startOnboardedRuntime } from '../../../test/startRuntime';
 
@@ -15,15 +16,15 @@ async function renderRoute(url: string, { isPremium = false, themeId = 0 } = {})
 it('opens the preview of a locked theme', async () => {
   await renderRoute('/themes');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Midnight, needs Premium' }));
+  await pressButton('Midnight, needs Premium');
 
   expect(await screen.findByRole('heading', { name: 'Midnight' })).toBeOnTheScreen();
 });
 
-it('leads a free user from the preview to Premium', async () => {
+it('opens Premium from the preview of a locked theme', async () => {
   const { view } = await renderRoute(`/themes/${SAKURA_THEME_ID}`);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Unlock with Premium' }));
+  await pressButton('Unlock with Premium');
 
   expect(view.getPathname()).toBe('/premium');
 });
@@ -31,7 +32,7 @@ it('leads a free user from the preview to Premium', async () => {
 it('applies a theme with Premium', async () => {
   const { store } = await renderRoute(`/themes/${SAKURA_THEME_ID}`, { isPremium: true });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Use this theme' }));
+  await pressButton('Use this theme');
 
   expect(store.settings.getState().themeId).toBe(SAKURA_THEME_ID);
 });
@@ -39,7 +40,7 @@ it('applies a theme with Premium', async () => {
 it('wraps from the first preview to the last', async () => {
   await renderRoute('/themes/0');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Previous theme' }));
+  await pressButton('Previous theme');
 
   expect(screen.getByRole('heading', { name: 'Silver Screen' })).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useIsPremium } from '../../hooks/usePremium';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import type { Widgets } from '../../services/Widgets';
+import { openPremium } from '../premium/openPremium';
 
 interface PinButtonProps {
   name: WidgetName;
@@ -19,7 +19,7 @@ interface PinButtonProps {
 function PinButton({ name, requestPin }: PinButtonProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const pin = useAction(() => requestPin(name), {
+  const pinWidget = useAction(() => requestPin(name), {
     onSuccess(isSupported) {
       if (!isSupported) showToast(t('widgets.gallery.addUnavailable'), 'error');
     },
@@ -29,12 +29,12 @@ function PinButton({ name, requestPin }: PinButtonProps) {
       icon={Plus}
       variant="accent"
       label={t('widgets.gallery.add', { name: t(`widgets.picker.${name}.name`) })}
-      onPress={() => pin.run()}
+      onPress={pinWidget.run}
     />
   );
 }
 
-/** Leads to Premium for a locked widget. Otherwise it adds the widget, where the platform can. */
+/** Opens Premium for a locked widget. Otherwise it pins the widget, if `requestPin` exists. */
 export function WidgetAction({ name }: { name: WidgetName }) {
   const { t } = useTranslation();
   const { requestPin } = useRuntime().services.widgets;
@@ -46,7 +46,7 @@ export function WidgetAction({ name }: { name: WidgetName }) {
         variant="secondary"
         size="compact"
         label={t('common.premium')}
-        onPress={() => router.push('/premium')}
+        onPress={openPremium}
       />
     );
   }

@@ -17,7 +17,9 @@ export async function waitForStableLayout(): Promise<void> {
 
   function describeLayout(): string {
     // react-native-web gives each Text and TextInput a `dir` attribute.
-    return [...document.querySelectorAll('[dir="auto"]')].map(describeElement).join(';');
+    const textElements = [...document.querySelectorAll('[dir="auto"]')];
+    const drawingCount = document.querySelectorAll('svg').length;
+    return [drawingCount, ...textElements.map(describeElement)].join(';');
   }
 
   function isFiniteAndRunning({ playState, effect }: Animation): boolean {
@@ -29,6 +31,8 @@ export async function waitForStableLayout(): Promise<void> {
   while (stableFrameCount < STABLE_FRAME_COUNT && performance.now() < deadline) {
     await document.fonts.ready;
     await new Promise(requestAnimationFrame);
+    // react-native-web calls `onLayout` from a timer, which can be delayed by several frames.
+    await new Promise((resolve) => setTimeout(resolve));
     const layout = describeLayout();
     const isStable =
       layout === previousLayout && !document.getAnimations().some(isFiniteAndRunning);

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { playHaptic } from '../../../components/haptics';
+import { LabelledProgress } from '../../../components/LabelledProgress';
 import type { MediaDraft } from '../../../runtime/media/mediaDraft';
-import { LabelledProgress } from '../../backup/LabelledProgress';
 
 interface SnapActionsProps {
   draft: MediaDraft;

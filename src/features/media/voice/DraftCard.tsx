@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { LabelledProgress } from '../../../components/LabelledProgress';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { DRAFT_SOURCE_ID } from '../../../runtime/media/media';
 import type { MediaDraft } from '../../../runtime/media/mediaDraft';
 import { spacing } from '../../../theme/tokens';
-import { LabelledProgress } from '../../backup/LabelledProgress';
 import { PlayerRow } from './PlayerRow';
 
 function DraftMessage({ message, tone }: { message: string; tone: 'danger' | 'highlight' }) {

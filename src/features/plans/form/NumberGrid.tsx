@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { Section } from '../../../components/Section';
 import { SpringPressable } from '../../../components/SpringPressable';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../hooks/useTheme';
@@ -17,8 +17,7 @@ interface NumberGridProps {
 export function NumberGrid({ label, options, formatOption, value, onChange }: NumberGridProps) {
   const { colors } = useTheme();
   return (
-    <View style={styles.section}>
-      <SectionLabel title={label} />
+    <Section title={label}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => {
           const isSelected = option === value;
@@ -27,6 +26,7 @@ export function NumberGrid({ label, options, formatOption, value, onChange }: Nu
               key={option}
               role="radio"
               aria-checked={isSelected}
+              haptic="selection"
               style={styles.cell}
               onPress={() => onChange(option)}
             >
@@ -48,12 +48,11 @@ export function NumberGrid({ label, options, formatOption, value, onChange }: Nu
           );
         })}
       </View>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xxs },
   cell: { width: '16.66%', height: MIN_TARGET_SIZE + spacing.xs, padding: spacing.xxs },
   tile: { flex: 1, borderRadius: radius.sm, alignItems: 'center', justifyContent: 'center' },

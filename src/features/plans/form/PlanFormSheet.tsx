@@ -42,7 +42,7 @@ export function PlanFormSheet({
     resolver: zodResolver(planFormSchema),
   });
   const kind = useWatch({ control, name: 'kind' });
-  const submit = useAction(onSubmit, { onSuccess: onClose });
+  const submitForm = useAction(onSubmit, { onSuccess: onClose });
 
   function changeKind(nextKind: PlanKind): void {
     const hasDefaultEmoji = getValues('emoji') === EMOJI_SUGGESTIONS[kind][0];
@@ -60,8 +60,8 @@ export function PlanFormSheet({
       footer={
         <Button
           label={submitLabel}
-          isLoading={submit.isPending}
-          onPress={() => void handleSubmit((values) => submit.run(values))()}
+          isLoading={submitForm.isPending}
+          onPress={() => void handleSubmit(submitForm.run)()}
         />
       }
     >

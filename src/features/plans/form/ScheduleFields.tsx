@@ -1,4 +1,3 @@
-import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateRow } from '../../../components/calendar/DateRow';
@@ -49,7 +48,6 @@ export function ScheduleFields({ control, initialDate }: ScheduleFieldsProps) {
   return (
     <ListGroup title={t('plans.form.when')} footnote={getFootnote()}>
       <DateRow
-        icon={CalendarIcon}
         label={t('plans.form.date')}
         value={date.value}
         onChange={date.onChange}

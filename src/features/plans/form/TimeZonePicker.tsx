@@ -54,7 +54,7 @@ export function TimeZonePicker({ value, onChange }: TimeZonePickerProps) {
         containerStyle={styles.search}
       />
       <SheetList
-        // A new list starts at the top.
+        // Remounting resets the scroll offset.
         key={query}
         data={options}
         keyExtractor={({ timeZone, city }) => `${timeZone}:${city}`}

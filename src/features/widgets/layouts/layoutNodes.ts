@@ -58,13 +58,9 @@ export function createRow(children: LayoutNode[], options?: StackOptions): Stack
   return { type: 'stack', direction: 'row', children, ...options };
 }
 
-export function createColumn(children: LayoutNode[], options?: StackOptions): StackNode {
-  return { type: 'stack', direction: 'column', children, ...options };
-}
-
 /** Without children, it is a spacer. */
 export function createFlexibleColumn(children: LayoutNode[], options?: StackOptions): StackNode {
-  return createColumn(children, { isFlexible: true, ...options });
+  return { type: 'stack', direction: 'column', children, isFlexible: true, ...options };
 }
 
 export function createArt(

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useIsLargeText } from '../../hooks/useTextScale';
+import { useIsLargeText } from './useTextScale';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 

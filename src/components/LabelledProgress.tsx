@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { spacing } from '../../theme/tokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { spacing } from '../theme/tokens';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
 
 export function LabelledProgress({ label, progress }: { label: string; progress: number }) {
   useAnnouncement(label);

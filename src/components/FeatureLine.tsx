@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { useTheme } from '../../hooks/useTheme';
-import { iconSize, spacing } from '../../theme/tokens';
+import { useTheme } from '../hooks/useTheme';
+import { iconSize, spacing } from '../theme/tokens';
+import { Text } from './Text';
 
 export function FeatureLine({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
   const { colors } = useTheme();

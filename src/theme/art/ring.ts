@@ -63,37 +63,45 @@ function drawHalo(color: string, haloOpacity: number): Shape {
   return fillPath(traceCircle(0, 0, HALO_RADIUS), gradient, haloOpacity);
 }
 
-function drawTrack(color: string): Shape[] {
+type RingTheme = Pick<Theme, 'colors' | 'mode'>;
+
+function getRingColors({ colors, mode }: RingTheme) {
+  if (mode === 'dark') return { strandColor: colors.accent, glowColor: colors.accent };
+  // A light theme's accent is dark enough for text, which is too dull for a strand of light.
+  return { strandColor: scaleBrightness(colors.accent, 1.32), glowColor: '#FFFFFF' };
+}
+
+/** Draws the part of the ring that does not depend on its progress. */
+export function drawRingTrack(theme: RingTheme): Shape[] {
+  const { strandColor, glowColor } = getRingColors(theme);
   const monthMarks = listAngles(12).map((angle) => getPolarPoint(RING_RADIUS, angle));
   return [
-    strokePath(traceCircle(0, 0, RING_RADIUS), color, 1.2, 0.36),
-    fillPath(traceDots(monthMarks, 1.8), color, 0.7),
+    drawHalo(glowColor, theme.mode === 'dark' ? 0.19 : 0.3),
+    strokePath(traceCircle(0, 0, RING_RADIUS), strandColor, 1.2, 0.36),
+    fillPath(traceDots(monthMarks, 1.8), strandColor, 0.7),
   ];
 }
 
-/** Draws the ring around the origin. `progress`, from 0 to 1, runs clockwise from the top. */
-export function drawRing(
-  { colors, mode }: Pick<Theme, 'colors' | 'mode'>,
-  progress: number,
-): Shape[] {
-  const isDark = mode === 'dark';
+export function drawRingStrands(theme: RingTheme, progress: number): Shape[] {
+  const isDark = theme.mode === 'dark';
+  const { strandColor, glowColor } = getRingColors(theme);
   const endAngle = Math.min(1, Math.max(0, progress)) * 360;
   const [x, y] = getPolarPoint(RING_RADIUS, endAngle);
   const centerLine = traceStrand(endAngle, 0);
-  // A light theme's accent is dark enough for text, which is too dull for a strand of light.
-  const strandColor = isDark ? colors.accent : scaleBrightness(colors.accent, 1.32);
-  const glowColor = isDark ? colors.accent : '#FFFFFF';
   return [
-    drawHalo(glowColor, isDark ? 0.19 : 0.3),
-    ...drawTrack(strandColor),
     ...GLOW_STROKE_WIDTHS.map((width) =>
       strokePath(centerLine, glowColor, width, isDark ? 0.035 : 0.11),
     ),
-    strokePath(traceStrand(endAngle, SECOND_STRAND_AMPLITUDE), colors.accentSecondary, 2.6),
+    strokePath(traceStrand(endAngle, SECOND_STRAND_AMPLITUDE), theme.colors.accentSecondary, 2.6),
     strokePath(traceStrand(endAngle, FIRST_STRAND_AMPLITUDE), strandColor, 4),
     transformShapes({ x, y }, [
       drawGlow(0, 0, 32, glowColor, 0.8),
       { path: HEART_PATH, fill: '#FFFFFF', stroke: strandColor, strokeWidth: isDark ? 1 : 2 },
     ]),
   ];
+}
+
+/** Draws the ring around the origin. `progress`, from 0 to 1, runs clockwise from the top. */
+export function drawRing(theme: RingTheme, progress: number): Shape[] {
+  return [...drawRingTrack(theme), ...drawRingStrands(theme, progress)];
 }

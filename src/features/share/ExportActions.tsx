@@ -28,7 +28,7 @@ export function ExportActions({ exporter, onExport }: ExportActionsProps) {
   const pendingType =
     state.status === 'encoding' || state.status === 'sharing' ? state.job.type : null;
   return (
-    <>
+    <View style={styles.actions}>
       {state.status === 'failed' && (
         <ExportFailure
           type={state.job.type}
@@ -54,11 +54,12 @@ export function ExportActions({ exporter, onExport }: ExportActionsProps) {
           style={styles.button}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.md },
 });

@@ -12,6 +12,11 @@ jest.mock('@expo/dom-webview', () => {
   return { WebView: (props: object) => <View {...props} ref={undefined} /> };
 });
 
+// Outside a release, Expo derives the WebView's URL from the development server's.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  default: () => ({ url: 'http://localhost:8081/' }),
+}));
+
 async function renderShare(url = '/share') {
   const device = await startOnboardedRuntime();
   return { ...device, view: await renderApp(device.runtime, url) };

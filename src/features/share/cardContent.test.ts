@@ -72,6 +72,10 @@ it('shows how long ago a moment was', () => {
   expect(content).toMatchObject({ label: 'Day 100', title: 'First trip', figure: '882 days ago' });
 });
 
+it('fills part of the ring for a plan that was just created', () => {
+  expect(getContent(buildPlanTarget()).progress).toBeGreaterThan(0);
+});
+
 it('counts up from zero', () => {
   const target = buildPlanTarget({ at: '2027-01-12T12:00:00Z' });
 

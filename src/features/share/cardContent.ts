@@ -17,6 +17,8 @@ import type { CardSubject, MomentSubject } from './cardSubjects';
 
 /** About one step for each frame of the video's count. */
 const MAX_COUNT_STEPS = 150;
+/** A new plan's progress is 0, which would leave the video no ring to draw. */
+const MIN_PROGRESS = 1 / 3;
 
 export interface ContentSources {
   couple: CoupleData;
@@ -61,7 +63,7 @@ function getDaysTogetherContent(sources: ContentSources): CardContent {
     emoji: '',
     ...createFigure(countDaysTogether(couple, now), 'day', sources),
     date: t('targets.since', { date: formatter.formatDate(couple.startDate, 'full') }),
-    progress: getAnniversaryProgress(couple.startDate, now),
+    progress: Math.max(MIN_PROGRESS, getAnniversaryProgress(couple.startDate, now)),
   };
 }
 
@@ -80,15 +82,22 @@ function getMomentContent(
   };
 }
 
+/** Adds the years to an anniversary whose title is a material, such as "Leather". */
+function getCountdownLabel(target: CountdownTarget, t: TFunction): string {
+  const kindName = t(`targets.kind.${target.kind}`);
+  if (target.kind !== 'anniversary' || !target.material) return kindName;
+  return `${kindName} · ${t('targets.yearCount', { count: target.yearCount })}`;
+}
+
 function getCountdownContent(target: CountdownTarget, sources: ContentSources): CardContent {
   const { couple, now, t, formatter } = sources;
   return {
-    label: t(`targets.kind.${target.kind}`),
+    label: getCountdownLabel(target, t),
     title: getTargetTitle(target, t),
     emoji: 'plan' in target ? target.plan.data.emoji : '',
     ...createDaysAwayFigure(target.date, sources),
     date: formatter.formatDate(target.date, 'full'),
-    progress: getTargetProgress(target, couple, now),
+    progress: Math.max(MIN_PROGRESS, getTargetProgress(target, couple, now)),
   };
 }
 

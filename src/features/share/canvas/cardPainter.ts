@@ -1,36 +1,39 @@
-import { drawRing } from '../../../theme/art/ring';
+import { drawRingStrands } from '../../../theme/art/ring';
 import { SCENE_WIDTH } from '../../../theme/art/sceneLayout';
 import { applyOpacity, transformShapes } from '../../../theme/art/shapes';
 import { drawSprites } from '../../../theme/art/sprites';
 import { ASPECT_RATIOS, type Card } from './Card';
-import { layOutCard } from './cardLayout';
+import { layOutCard, type CardLayout } from './cardLayout';
 import { paintBackground } from './paintBackground';
 import { paintShapes } from './paintShapes';
-import { getSceneContext, paintTransformed } from './sceneContext';
+import { copyCanvas, getSceneContext, paintTransformed } from './sceneContext';
 import { createTextPainter } from './textPainter';
 import { listTextRuns, type TextBlock } from './textRuns';
-import { getFrameState } from './timeline';
+import { getFrameState, type FrameState } from './timeline';
 
 /** Paints the video's frame at `elapsedMs`. The preview and the image are its last frame. */
 export type PaintFrame = (elapsedMs: number) => void;
 
-/** Shared by successive painters, because iOS limits canvas memory and reclaims it late. */
-const backgroundCanvas = document.createElement('canvas');
+// Successive painters share these caches, because iOS limits canvas memory and reclaims it late.
+const emptyRingCanvas = document.createElement('canvas');
+const finalRingCanvas = document.createElement('canvas');
 
-/** Resizes `canvas`, and lays out the text and paints the background once for all frames. */
-export function createCardPainter(
-  canvas: HTMLCanvasElement,
-  card: Card,
-  pixelWidth: number,
-): PaintFrame {
-  for (const target of [canvas, backgroundCanvas]) {
-    target.width = pixelWidth;
-    target.height = Math.round(pixelWidth / ASPECT_RATIOS[card.format]);
+/** Gradients dominate a frame's cost, so only the growing strands are painted more than once. */
+function createArtLayer(context: CanvasRenderingContext2D, card: Card, layout: CardLayout) {
+  function paintArt(target: CanvasRenderingContext2D, countProgress: number): void {
+    const strands = drawRingStrands(card.theme, card.content.progress * countProgress);
+    copyCanvas(emptyRingCanvas, target);
+    paintShapes(target, [transformShapes(layout.ring, strands)]);
   }
-  const layout = layOutCard(card);
-  paintBackground(backgroundCanvas, card, layout);
 
-  const context = getSceneContext(canvas, layout.topY);
+  paintBackground(emptyRingCanvas, card, layout);
+  paintArt(getSceneContext(finalRingCanvas, layout.topY), 1);
+  return ({ countProgress }: FrameState) =>
+    countProgress < 1 ? paintArt(context, countProgress) : copyCanvas(finalRingCanvas, context);
+}
+
+function createTextLayer(context: CanvasRenderingContext2D, card: Card, layout: CardLayout) {
+  const { numerals } = card.content;
   const { measureText, paintRuns } = createTextPainter(context, card);
   const listRuns = (block: TextBlock) => listTextRuns(block, measureText);
   const numeralRuns = listRuns(layout.numeral);
@@ -38,22 +41,32 @@ export function createCardPainter(
   const headerRuns = layout.headerBlocks.flatMap(listRuns);
   const footerRuns = layout.footerBlocks.flatMap(listRuns);
 
-  function copyBackground(): void {
-    context.save();
-    context.resetTransform();
-    context.drawImage(backgroundCanvas, 0, 0);
-    context.restore();
-  }
-
-  function paintRing(countProgress: number, numeralScale: number): void {
-    const { numerals, progress } = card.content;
+  return ({ countProgress, numeralScale, headerOpacity, footerOpacity }: FrameState) => {
     const text = numerals[Math.round(countProgress * (numerals.length - 1))] ?? '';
-    paintShapes(context, drawRing(card.theme, progress * countProgress));
-    paintRuns(ringRuns);
-    paintTransformed(context, { y: 0, scale: numeralScale }, () =>
-      paintRuns(numeralRuns.map((run) => ({ ...run, text }))),
-    );
+    paintRuns(headerRuns, headerOpacity);
+    paintRuns(footerRuns, footerOpacity);
+    paintTransformed(context, layout.ring, () => {
+      paintRuns(ringRuns);
+      context.scale(numeralScale, numeralScale);
+      paintRuns(numeralRuns.map((run) => ({ ...run, text })));
+    });
+  };
+}
+
+/** Resizes `canvas` and prepares the parts that all frames share. */
+export function createCardPainter(
+  canvas: HTMLCanvasElement,
+  card: Card,
+  pixelWidth: number,
+): PaintFrame {
+  for (const target of [canvas, emptyRingCanvas, finalRingCanvas]) {
+    target.width = pixelWidth;
+    target.height = Math.round(pixelWidth / ASPECT_RATIOS[card.format]);
   }
+  const layout = layOutCard(card);
+  const context = getSceneContext(canvas, layout.topY);
+  const paintArtLayer = createArtLayer(context, card, layout);
+  const paintTextLayer = createTextLayer(context, card, layout);
 
   return (elapsedMs) => {
     const frame = getFrameState(elapsedMs);
@@ -61,12 +74,8 @@ export function createCardPainter(
       ...drawSprites(card.particles, elapsedMs),
       ...applyOpacity(frame.heartOpacity, drawSprites(card.hearts, elapsedMs)),
     ];
-    copyBackground();
+    paintArtLayer(frame);
     paintShapes(context, [transformShapes({ x: -SCENE_WIDTH / 2 }, sprites)]);
-    paintTransformed(context, layout.ring, () =>
-      paintRing(frame.countProgress, frame.numeralScale),
-    );
-    paintRuns(headerRuns, frame.headerOpacity);
-    paintRuns(footerRuns, frame.footerOpacity);
+    paintTextLayer(frame);
   };
 }

@@ -1,5 +1,6 @@
 import { drawLogo, LOGO_BOUNDS } from '../../../theme/art/logo';
 import { tracePolyline, traceRect } from '../../../theme/art/paths';
+import { drawRingTrack } from '../../../theme/art/ring';
 import { SCENE_BOTTOM_Y, SCENE_WIDTH } from '../../../theme/art/sceneLayout';
 import { fillPath, strokePath, transformShapes } from '../../../theme/art/shapes';
 import type { Card } from './Card';
@@ -34,7 +35,7 @@ function paintBrand(context: CanvasRenderingContext2D, card: Card): void {
   paintRuns([{ ...style, text: card.appName, x: textX, y: 0 }]);
 }
 
-/** Paints the parts that every frame shares: the scene, the ground below it and the brand. */
+/** Paints the parts that every frame shares: the scene, the ground, the ring's track and the brand. */
 export function paintBackground(canvas: HTMLCanvasElement, card: Card, layout: CardLayout): void {
   const context = getSceneContext(canvas, layout.topY);
   const ground = traceRect(0, SCENE_BOTTOM_Y - 1, SCENE_WIDTH, SCENE_WIDTH);
@@ -43,6 +44,7 @@ export function paintBackground(canvas: HTMLCanvasElement, card: Card, layout: C
       ...card.scene,
       fillPath(ground, card.theme.colors.background),
     ]),
+    transformShapes(layout.ring, drawRingTrack(card.theme)),
   ]);
   paintTransformed(context, layout.brand, () => paintBrand(context, card));
 }

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useLayoutSize } from '../hooks/useLayoutSize';
@@ -18,6 +22,7 @@ interface ScreenProps {
   /** When false, `children` fill the space between header and footer, without padding. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children?: ReactNode;
 }
 
@@ -27,6 +32,7 @@ export function Screen({
   background,
   isScrollable = true,
   contentStyle,
+  scrollViewRef,
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
@@ -41,6 +47,9 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          // Lets a keyboard scroll content that has no focusable element.
+          tabIndex={0}
           bottomOffset={(footer ? footerSize.height : 0) + SPACE_BELOW_INPUT}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
@@ -74,5 +83,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingTop: spacing.xs,
   },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 });

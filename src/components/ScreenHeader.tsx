@@ -2,13 +2,15 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useGoBack } from '../hooks/useGoBack';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const NAVIGATION_ICONS = { back: ChevronLeft, close: X };
+/** In a narrower window, the longest translated title wraps at the `title` size. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -28,6 +30,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const { width } = useWindowDimensions();
+  const titleVariant = width < MIN_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title';
   return (
     <View style={styles.header}>
       {navigation && (
@@ -39,7 +43,7 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant="title" maxScale={1.15} numberOfLines={2}>
+          <Text role="heading" variant={titleVariant} maxScale={1.15} numberOfLines={2}>
             {title}
           </Text>
         ) : null}

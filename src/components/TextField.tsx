@@ -21,7 +21,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   error?: string;
   /** Shows a counter. Input is never truncated, which would break an IME composition. */
   maxCharacters?: number;
-  /** Shows `label` as the placeholder instead of above the field. */
+  /** Shows `label` as the placeholder of a pill-shaped field. */
   isLabelHidden?: boolean;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
@@ -71,7 +71,13 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.box, { backgroundColor: colors.container, borderColor }]}>
+      <View
+        style={[
+          styles.box,
+          isLabelHidden && styles.pill,
+          { backgroundColor: colors.container, borderColor },
+        ]}
+      >
         <TextInput
           aria-label={label}
           value={value}
@@ -117,6 +123,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
+  pill: { borderRadius: radius.xl },
   input: {
     flex: 1,
     minWidth: 0,

@@ -5,7 +5,7 @@ import { getFontStyle, type FontRole } from '../theme/fonts';
 import { MAX_TEXT_SCALE, typography, type TextVariant, type TypeStyle } from '../theme/typography';
 
 export interface TextStyleOverrides {
-  /** The font size before scaling. The line height keeps the variant's ratio. */
+  /** The font size before scaling. Line height and letter spacing keep the variant's ratios. */
   size?: number;
   maxScale?: number;
   fontRole?: FontRole;
@@ -16,12 +16,14 @@ export function useTextStyle(variant: TextVariant, overrides: TextStyleOverrides
   const { fonts, textScale } = useContext(TypographyContext);
   const typeStyle: TypeStyle = typography[variant];
   const maxScale = overrides.maxScale ?? typeStyle.maxScale ?? MAX_TEXT_SCALE;
-  const fontSize = (overrides.size ?? typeStyle.fontSize) * Math.min(textScale, maxScale);
+  const unscaledSize = overrides.size ?? typeStyle.fontSize;
+  const fontSize = unscaledSize * Math.min(textScale, maxScale);
   return {
     ...getFontStyle(fonts, overrides.fontRole ?? typeStyle.fontRole),
     fontSize,
     lineHeight: Math.round((fontSize * typeStyle.lineHeight) / typeStyle.fontSize),
-    letterSpacing: typeStyle.letterSpacing,
+    letterSpacing:
+      typeStyle.letterSpacing && (unscaledSize * typeStyle.letterSpacing) / typeStyle.fontSize,
     textTransform: typeStyle.textTransform,
   };
 }

@@ -20,6 +20,7 @@ test('Onboarding', async ({ openDevice }) => {
     .fill('Maximiliane Alexandra von Hohenberg');
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('alert')).toHaveCount(2);
+  await expect(page.getByText('Your name can have up to')).toBeInViewport({ ratio: 1 });
   await captureScreen(device, 'onboarding-invalid');
 
   await page.getByRole('textbox', { name: 'Your name' }).fill('Mia');

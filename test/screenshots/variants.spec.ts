@@ -31,7 +31,7 @@ for (const [variantName, variant] of Object.entries({ default: {}, ...VARIANTS }
 
     test('screens of a paired device', async ({ openPair }) => {
       const [device] = await openPair(
-        { data: 'full', isPremium: true, ...variant },
+        { data: 'full', isPremium: true, reducedMotion: true, ...variant },
         { timeZone: 'Asia/Tokyo', reducedMotion: true },
       );
 

@@ -1,5 +1,6 @@
 import { buildPlanData } from '../builders';
 import type { Device } from '../e2e/support/device';
+import { purchasePremium } from '../e2e/support/deviceSetup';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 
@@ -25,11 +26,15 @@ test('the gallery with Premium', async ({ openDevice }) => {
   await captureScreen(device, 'widgets-premium');
 });
 
-test('the gallery without Premium or plans', async ({ openDevice }) => {
+test('the gallery without plans', async ({ openDevice }) => {
   const device = await openDevice({ ...GALLERY, data: 'couple' });
 
-  await expectPreview(device, 'Nothing planned yet');
+  await expectPreview(device, 'Together again');
   await captureScreen(device, 'widgets-free');
+
+  await purchasePremium(device);
+  await expectPreview(device, 'Nothing planned yet');
+  await captureScreen(device, 'widgets-empty');
 });
 
 test('the gallery on a target date, with the longest text', async ({ openDevice }) => {

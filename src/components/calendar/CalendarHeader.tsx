@@ -36,7 +36,7 @@ function ListToggle({ unit, monthStart, view, onChangeView }: ListToggleProps) {
       onPress={() => onChangeView(isExpanded ? 'days' : unit)}
       style={[
         styles.toggle,
-        unit === 'month' && styles.shrinkable,
+        unit === 'month' && styles.monthToggle,
         { backgroundColor: colors.containerRaised },
       ]}
     >
@@ -46,7 +46,7 @@ function ListToggle({ unit, monthStart, view, onChangeView }: ListToggleProps) {
         maxScale={1.2}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.shrinkable}
+        style={styles.label}
       >
         {text}
       </Text>
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radius.pill,
   },
-  shrinkable: { flexShrink: 1 },
+  monthToggle: { flexShrink: 1 },
+  label: { flexShrink: 1, textTransform: 'capitalize' },
   arrows: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -77,6 +77,7 @@ export function OptionGrid({
               maxScale={1.2}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.label}
             >
               {formatDate(date, unit)}
             </Text>
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
     alignContent: 'space-evenly',
     paddingBottom: spacing.xs,
   },
+  label: { textTransform: 'capitalize' },
   option: {
     width: `${Math.floor(100 / COLUMN_COUNT)}%`,
     height: ROW_HEIGHT,

@@ -18,7 +18,7 @@ export function BackupHero({ icon: Icon, headline, message }: BackupHeroProps) {
   const frontCardColors = {
     backgroundColor: colors.containerRaised,
     borderColor: colors.accent,
-    boxShadow: `0 0 48px ${colors.glow}`,
+    boxShadow: `0 8px 28px ${colors.glow}`,
   };
   return (
     <View style={styles.hero}>

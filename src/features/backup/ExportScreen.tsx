@@ -28,7 +28,7 @@ function ExportButton() {
   return shareExport.isPending ? (
     <LabelledProgress label={t('backup.export.progress')} progress={progress} />
   ) : (
-    <Button label={t('backup.export.action')} onPress={() => shareExport.run()} />
+    <Button label={t('backup.export.action')} onPress={shareExport.run} />
   );
 }
 
@@ -46,13 +46,13 @@ export function ExportScreen() {
         headline={t('backup.export.headline')}
         message={t('backup.export.message')}
       />
+      <Notice icon={LockOpen} message={t('backup.export.warning')} />
       <ContentsList
         title={t('backup.export.contentsTitle')}
         footnote={t('backup.export.contentsFootnote')}
         startDate={couple?.startDate ?? null}
         counts={counts}
       />
-      <Notice icon={LockOpen} message={t('backup.export.warning')} />
     </Screen>
   );
 }

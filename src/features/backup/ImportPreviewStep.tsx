@@ -44,7 +44,7 @@ export function ImportPreviewStep({ file, onPickAnother, onImported }: ImportPre
         />
       )}
       <Button
-        variant="plain"
+        variant={preview.hasChanges ? 'plain' : 'secondary'}
         label={t('backup.import.chooseAnotherFile')}
         onPress={onPickAnother}
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Emoji } from '../../components/Emoji';
 import { FeaturedCard } from '../../components/FeaturedCard';
 import { Text } from '../../components/Text';
@@ -16,8 +16,10 @@ import { CountdownRing } from './CountdownRing';
 
 const LARGE_RING_SIZE = 280;
 const SMALL_RING_SIZE = 164;
+/** In a lower window, the ring and its content are scaled down in proportion. */
+const MIN_HEIGHT_FOR_FULL_SCALE = 700;
 
-function DayCount({ daysAway }: { daysAway: number }) {
+function DayCount({ daysAway, scale }: { daysAway: number; scale: number }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const count = Math.abs(daysAway);
@@ -30,7 +32,7 @@ function DayCount({ daysAway }: { daysAway: number }) {
   }
   return (
     <>
-      <Text variant="numeral" size={count < 1000 ? 72 : 48} maxScale={1}>
+      <Text variant="numeral" size={(count < 1000 ? 72 : 48) * scale} maxScale={1}>
         {formatNumber(count)}
       </Text>
       <Text variant="bodyStrong" maxScale={1.2}>
@@ -45,6 +47,7 @@ export function CountdownHero({ target, couple }: { target: CountdownTarget; cou
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const now = useNow();
+  const scale = Math.min(1, useWindowDimensions().height / MIN_HEIGHT_FOR_FULL_SCALE);
   const daysAway = countDaysAway(target.date, now);
   const plan = 'plan' in target ? target.plan : null;
   const isLive = plan !== null && daysAway >= 0;
@@ -53,10 +56,10 @@ export function CountdownHero({ target, couple }: { target: CountdownTarget; cou
       <View style={styles.heading}>
         <CountdownRing
           progress={getTargetProgress(target, couple, now)}
-          size={isLive ? SMALL_RING_SIZE : LARGE_RING_SIZE}
+          size={(isLive ? SMALL_RING_SIZE : LARGE_RING_SIZE) * scale}
         >
-          {plan && <Emoji emoji={plan.data.emoji} size={isLive ? 52 : 32} />}
-          {!isLive && <DayCount daysAway={daysAway} />}
+          {plan && <Emoji emoji={plan.data.emoji} size={(isLive ? 52 : 32) * scale} />}
+          {!isLive && <DayCount daysAway={daysAway} scale={scale} />}
         </CountdownRing>
         <Text variant="label" tone="highlight">
           {t(`targets.kind.${target.kind}`)}

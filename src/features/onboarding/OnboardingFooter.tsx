@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { OnboardingFormValues } from '../../domain/coupleForms';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
 import { StartDateSummary } from './StartDateSummary';
 
@@ -20,8 +21,10 @@ function StartDateStatus({ control }: Pick<OnboardingFooterProps, 'control'>) {
   const { t } = useTranslation();
   const [startDate, includesToday] = useWatch({ control, name: ['startDate', 'includesToday'] });
   const hasError = useFormState({ control }).errors.startDate !== undefined;
+  const isCompact = useIsCompactLayout();
   useAnnouncement(hasError ? t('onboarding.dateRequired') : undefined);
   if (startDate) return <StartDateSummary couple={{ startDate, includesToday }} />;
+  if (isCompact && !hasError) return null;
   return (
     <Text
       role={hasError ? 'alert' : undefined}
@@ -63,5 +66,5 @@ export function OnboardingFooter({ control, isSaving, onSubmit }: OnboardingFoot
 
 const styles = StyleSheet.create({
   continueButton: { marginTop: spacing.xs },
-  codeButton: { marginBottom: -spacing.sm },
+  codeButton: { marginBottom: -spacing.md },
 });

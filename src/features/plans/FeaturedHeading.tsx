@@ -15,7 +15,7 @@ export function FeaturedHeading({ label, title, emoji, children }: FeaturedHeadi
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" maxScale={1.6}>
           {label}
         </Text>
         <Text variant="heading">{title}</Text>

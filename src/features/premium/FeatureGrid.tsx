@@ -7,6 +7,7 @@ import Smile from 'lucide-react-native/icons/smile';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FeatureLine } from '../../components/FeatureLine';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useIsLargeText } from '../../hooks/useTextScale';
 import { spacing } from '../../theme/tokens';
 
@@ -22,8 +23,9 @@ const FEATURES = [
 export function FeatureGrid() {
   const { t } = useTranslation();
   const width = useIsLargeText() ? '100%' : '50%';
+  const rowGap = useIsCompactLayout() ? spacing.xs : spacing.md;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { rowGap }]}>
       {FEATURES.map(([name, icon]) => (
         <View key={name} style={[styles.cell, { width }]}>
           <FeatureLine icon={icon} text={t(`premium.feature.${name}`)} />
@@ -34,6 +36,6 @@ export function FeatureGrid() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginBottom: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.xs },
   cell: { justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

@@ -43,7 +43,7 @@ export function OfferingCard({ offering, isSelected, onPress }: OfferingCardProp
         </Text>
       </View>
       <View style={!isStacked && styles.price}>
-        <Text variant="heading" size={22} maxScale={1.5}>
+        <Text variant="numeral" size={22} maxScale={1.5}>
           {priceText}
         </Text>
         {plan === 'monthly' && (

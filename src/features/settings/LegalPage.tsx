@@ -1,12 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AccentHeadline } from '../../components/AccentHeadline';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useTheme } from '../../hooks/useTheme';
 import { iconSize, spacing } from '../../theme/tokens';
 
@@ -18,32 +17,28 @@ interface LegalPageProps {
 export function LegalPage({ page, sections }: LegalPageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const contentStyle = useListContentStyle();
   return (
     <Screen
-      isScrollable={false}
+      contentStyle={styles.content}
       header={<ScreenHeader title={t(`legal.${page}.title`)} navigation="back" />}
     >
-      {/* The page has no controls, so a keyboard needs the scroll view itself to take focus. */}
-      <ScrollView tabIndex={0} contentContainerStyle={[contentStyle, styles.content]}>
-        <View style={styles.introduction}>
-          <AccentHeadline variant="heading" text={t(`legal.${page}.headline`)} />
-          <Text tone="muted">{t(`legal.${page}.summary`)}</Text>
-        </View>
-        {sections.map(({ icon: Icon, title, body }) => (
-          <Card key={title} style={styles.section}>
-            <View style={styles.sectionHeader}>
-              <Icon size={iconSize.md} color={colors.accent} />
-              <Text role="heading" variant="bodyStrong" style={styles.sectionTitle}>
-                {title}
-              </Text>
-            </View>
-            <Text variant="callout" size={15} tone="muted">
-              {body}
+      <View style={styles.introduction}>
+        <AccentHeadline variant="heading" text={t(`legal.${page}.headline`)} />
+        <Text tone="muted">{t(`legal.${page}.summary`)}</Text>
+      </View>
+      {sections.map(({ icon: Icon, title, body }) => (
+        <Card key={title} style={styles.section}>
+          <View style={styles.sectionHeader}>
+            <Icon size={iconSize.md} color={colors.accent} />
+            <Text role="heading" variant="bodyStrong" style={styles.sectionTitle}>
+              {title}
             </Text>
-          </Card>
-        ))}
-      </ScrollView>
+          </View>
+          <Text variant="callout" size={15} tone="muted">
+            {body}
+          </Text>
+        </Card>
+      ))}
     </Screen>
   );
 }

@@ -5,7 +5,9 @@ import { Drawing } from '../../components/art/Drawing';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import type { MomentFormValues } from '../../domain/storyTimeline';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import { selectCouple } from '../../store/selectors';
 import { drawOpenBook, OPEN_BOOK_BOUNDS } from '../../theme/art/openBook';
 import { spacing } from '../../theme/tokens';
 
@@ -26,6 +28,8 @@ export function EmptyStory({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // The suggested moments are usually closer to the start date than to today.
+  const date = useAppStore(selectCouple)?.startDate;
   const artWidth = useWindowDimensions().height * ART_WIDTH_RATIO;
   const shapes = useMemo(() => drawOpenBook(colors), [colors]);
   return (
@@ -42,7 +46,7 @@ export function EmptyStory({
               key={id}
               emoji={emoji}
               label={title}
-              onPress={() => onSelectSuggestion({ title, emoji })}
+              onPress={() => onSelectSuggestion({ title, emoji, date })}
             />
           );
         })}

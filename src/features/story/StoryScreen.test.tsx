@@ -64,14 +64,14 @@ describe('the timeline', () => {
 });
 
 describe('the form', () => {
-  it('prefills the title and emoji from a suggestion', async () => {
+  it('prefills every field from a suggestion', async () => {
     await renderStory();
 
     await pressButton('First kiss');
     await pressButton('Add to Our Story');
 
     expect(
-      await screen.findByLabelText('First kiss, 9 January 2027, Day 982, 💋'),
+      await screen.findByLabelText('First kiss, 2 May 2024, The beginning, 💋'),
     ).toBeOnTheScreen();
   });
 

@@ -49,7 +49,13 @@ export function ThemePreviewFooter({ theme }: { theme: Theme }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.lg, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
-  pager: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  footer: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  // Bottom alignment keeps the arrows at one position when a name wraps.
+  pager: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   titles: { flex: 1 },
 });

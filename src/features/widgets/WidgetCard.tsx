@@ -6,10 +6,10 @@ import { Text } from '../../components/Text';
 import type { WidgetName } from '../../domain/widgets';
 import { useIsLargeText } from '../../hooks/useTextScale';
 import { useTheme } from '../../hooks/useTheme';
-import type { WidgetData } from '../../services/WidgetData';
 import { mixColors } from '../../theme/color';
 import { spacing } from '../../theme/tokens';
 import { WIDGET_SIDE } from './layouts/widgetLayout';
+import type { WidgetPreviewData } from './useWidgetPreviews';
 import { WidgetAction } from './WidgetAction';
 import { WidgetPreview } from './WidgetPreview';
 
@@ -17,7 +17,7 @@ const SMALL_WIDGET_NAMES: readonly WidgetName[] = ['NextReunionWidget', 'NextPla
 const MEDIUM_WIDGET_WIDTH = 330;
 const MIN_FOOTER_ROW_WIDTH = 280;
 
-export function WidgetCard({ name, data }: { name: WidgetName; data: WidgetData }) {
+export function WidgetCard({ name, data, isExample }: WidgetPreviewData) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -40,6 +40,11 @@ export function WidgetCard({ name, data }: { name: WidgetName; data: WidgetData 
       </LinearGradient>
       <View style={[styles.footer, isStacked && styles.stackedFooter]}>
         <View style={[styles.description, !isStacked && styles.flexible]}>
+          {isExample && (
+            <Text variant="label" tone="highlight">
+              {t('plans.locked.example')}
+            </Text>
+          )}
           <Text variant="subheading" role="heading">
             {t(`widgets.picker.${name}.name`)}
           </Text>

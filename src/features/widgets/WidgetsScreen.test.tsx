@@ -23,6 +23,12 @@ describe('the widget gallery', () => {
     expect(await screen.findByRole('img', { name: 'Concert night, in 56 days' })).toBeOnTheScreen();
   });
 
+  it('labels the preview of a locked widget without data as an example', async () => {
+    await renderGallery();
+
+    expect(await screen.findAllByText('Example')).toHaveLength(1);
+  });
+
   it('opens Premium from a locked widget', async () => {
     const view = await renderGallery();
     const [button] = await screen.findAllByRole('button', { name: 'Premium' });

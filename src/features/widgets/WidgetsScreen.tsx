@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Entrance } from '../../components/Entrance';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { WIDGET_NAMES } from '../../domain/widgets';
 import { useAreRecordsLoaded } from '../../hooks/useAppStore';
 import { useWidgetPreviews } from './useWidgetPreviews';
 import { WidgetCard } from './WidgetCard';
@@ -29,10 +29,11 @@ export function WidgetsScreen() {
       }
     >
       <Text tone="muted">{t('widgets.gallery.introduction')}</Text>
+      {!areRecordsLoaded && <LoadingIndicator />}
       {areRecordsLoaded &&
-        WIDGET_NAMES.map((name, index) => (
-          <Entrance key={name} index={index}>
-            <WidgetCard name={name} data={previews[name]} />
+        previews.map((preview, index) => (
+          <Entrance key={preview.name} index={index}>
+            <WidgetCard {...preview} />
           </Entrance>
         ))}
       <Notice icon={EyeOff} message={t('widgets.gallery.privacy')} />

@@ -52,8 +52,8 @@ export function CardOptions({ values, hasNames, onChange }: CardOptionsProps) {
 
 const styles = StyleSheet.create({
   options: { columnGap: spacing.lg, rowGap: spacing.sm },
-  row: { flexDirection: 'row' },
-  formats: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  formats: { flexGrow: 1, flexBasis: 160 },
   namesSwitch: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { Bubble } from '../../components/feed/Bubble';
-import { IconButton } from '../../components/IconButton';
 import type { Ephemeral } from '../../domain/records';
 import { useIsOwnDevice } from '../../hooks/usePartner';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,25 +20,16 @@ export function MediaBubble({ media }: { media: Ephemeral }) {
   const isOwn = useIsOwnDevice(from);
   const state = useMediaState(media);
   const status = useMediaStatus(media);
-  const keep = useKeepMedia(media.id);
+  const keepMedia = useKeepMedia(media.id);
   const canKeep = !isOwn && state === 'opened';
-  const keepMedia = () => keep.run();
+  const keepAction = { label: t(`media.keep.${kind}`), onPress: () => keepMedia.run() };
   const snapText = t(!isOwn && state === 'sent' ? 'media.snap.new' : 'media.snap.name');
   const voiceText = t('media.voice.name', { duration: formatTimer(durationSec) });
   const bubbleProps = {
     isOwn,
     status,
     text: kind === 'photo' ? snapText : voiceText,
-    onLongPress: canKeep ? keepMedia : undefined,
-    accessory: canKeep && (
-      <IconButton
-        variant="plain"
-        icon={BookmarkPlus}
-        label={t(`media.keep.${kind}`)}
-        isDisabled={keep.isPending}
-        onPress={keepMedia}
-      />
-    ),
+    keepAction: canKeep ? keepAction : undefined,
   };
 
   if (state === 'expired') {

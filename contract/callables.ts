@@ -21,7 +21,11 @@ const schemas = {
   joinPair: { request: pairSelectorSchema, reply: z.object({ customToken: z.string() }) },
   deletePair: { request: pairSelectorSchema, reply: emptySchema },
   verifyPurchase: {
-    request: z.object({ receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH) }),
+    request: z.object({
+      receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
+      /** A refresh never takes the purchase from another uid, and reports it as ended instead. */
+      isRefresh: z.boolean().optional(),
+    }),
     reply: verifiedEntitlementSchema,
   },
   sendEvent: {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { recordIdSchema } from './envelope';
 
-export const eventKindSchema = z.enum(['nudge', 'flower', 'media', 'kept', 'match']);
+const eventKindSchema = z.enum(['nudge', 'flower', 'media', 'kept', 'match']);
 
 /** A request to notify. A `match` is delivered to both members, other kinds to the partner. */
 export const outgoingEventSchema = z.discriminatedUnion('kind', [

@@ -15,4 +15,7 @@ export const MAX_BLOB_TTL_MS = 7 * DAY_MS;
 /** The lifetime of a blob after `startBlobExpiry`. */
 export const OPENED_BLOB_TTL_MS = 20 * MINUTE_MS;
 
+/** How long a pair keeps Premium past `expiresAt`, until the buyer's device reports the renewal. */
+export const RENEWAL_GRACE_PERIOD_MS = 3 * DAY_MS;
+
 export const MAX_RECEIPT_LENGTH = 100_000;

@@ -55,8 +55,9 @@ async function writeChunks(context: CallContext, reference: BlobReference, bytes
 function completeUpload(context: CallContext, reference: BlobReference, ttlMs: number) {
   return runMemberTransaction(context, async (transaction) => {
     const blob = (await transaction.get(reference)).data();
-    if (!blob)
+    if (!blob) {
       throw new ServerError('unavailable', `Blob ${reference.id} was deleted during upload`);
+    }
     if (blob.state !== 'uploading') return;
     transaction.update(reference, { state: 'stored', expiresAt: context.clock.getNowMs() + ttlMs });
   });

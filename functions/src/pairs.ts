@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallableRequest } from '../../contract/callables';
+import { getPairExpiresAt } from '../../contract/entitlement';
 import { INVITE_TTL_MS } from '../../contract/limits';
 import { ServerError } from '../../contract/ServerError';
 import type { CallContext } from './Dependencies';
@@ -109,5 +110,5 @@ export function isInviteExpired({ inviteExpiresAt }: StoredPair, nowMs: number):
 async function readCallerPremium({ caller, firestore }: CallContext, transaction: Transaction) {
   const reference = getEntitlementCollection(firestore).doc(caller.uid);
   const entitlement = (await transaction.get(reference)).data();
-  return entitlement ? { [caller.uid]: entitlement.expiresAt } : {};
+  return entitlement ? { [caller.uid]: getPairExpiresAt(entitlement) } : {};
 }

@@ -26,7 +26,8 @@ export function createFirebaseBackend({
     pairingApi: createPairingApi(functions, session),
     transport: createFirestoreTransport(firestore, session),
     purchaseApi: {
-      verifyPurchase: (receipt) => functions.callFunction('verifyPurchase', { receipt }),
+      verifyPurchase: (receipt, options) =>
+        functions.callFunction('verifyPurchase', { receipt, ...options }),
     },
     pushGateway: createFirestorePushGateway(firestore, functions, session),
     blobStore: createFunctionsBlobStore(functions),

@@ -22,9 +22,9 @@ export function subscribeToQuery<Item>(
   return onSnapshot(query, options, {
     next(snapshot) {
       for (const { type, doc } of snapshot.docChanges(options)) {
-        if (type === 'removed' || doc.metadata.hasPendingWrites)
-          undeliveredDocuments.delete(doc.id);
-        else undeliveredDocuments.set(doc.id, doc);
+        const isOnServer = type !== 'removed' && !doc.metadata.hasPendingWrites;
+        if (isOnServer) undeliveredDocuments.set(doc.id, doc);
+        else undeliveredDocuments.delete(doc.id);
       }
       if (snapshot.metadata.fromCache) return;
       if (undeliveredDocuments.size === 0 && !isFirstDelivery) return;

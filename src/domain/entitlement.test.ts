@@ -45,11 +45,15 @@ describe('isVerificationDue', () => {
     expect(isVerificationDue(own, own.storeStatus, expiresAt)).toBe(true);
   });
 
-  it('is false at a confirmed expiry', () => {
-    const expiredGrant = { ...own, confirmedAt: expiresAt };
+  it.each([true, false])(
+    'at a confirmed expiry, is %s like the premium of the store',
+    (premium) => {
+      const storeStatus = { ...own.storeStatus, premium };
+      const expiredGrant = { ...own, storeStatus, confirmedAt: expiresAt };
 
-    expect(isVerificationDue(expiredGrant, own.storeStatus, expiresAt)).toBe(false);
-  });
+      expect(isVerificationDue(expiredGrant, storeStatus, expiresAt)).toBe(premium);
+    },
+  );
 });
 
 describe('confirmGrant', () => {

@@ -40,7 +40,10 @@ export function getPremiumSource(
   return null;
 }
 
-/** Whether the server has yet to see `status`, or to confirm an expiry that has passed. */
+/**
+ * Whether the server has yet to see `status`, or to confirm an expiry that has passed. A late
+ * renewal may leave the receipt unchanged, so an expiry that the store contradicts is due too.
+ */
 export function isVerificationDue(
   own: OwnGrant | null,
   status: StoreStatus,
@@ -48,7 +51,7 @@ export function isVerificationDue(
 ): boolean {
   if (own?.storeStatus.receipt !== status.receipt) return true;
   if (own.storeStatus.premium !== status.premium) return true;
-  return nowMs >= own.expiresAt && !isExpiryConfirmed(own);
+  return nowMs >= own.expiresAt && (status.premium || !isExpiryConfirmed(own));
 }
 
 /** Records that the server reports `expiresAt` at `nowMs`. Returns `previous` if it is equivalent. */
@@ -59,7 +62,7 @@ export function confirmGrant(previous: Grant | null, expiresAt: number, nowMs: n
   return isEquivalent ? previous : grant;
 }
 
-function isExpiryConfirmed({ expiresAt, confirmedAt }: Grant): boolean {
+export function isExpiryConfirmed({ expiresAt, confirmedAt }: Grant): boolean {
   return confirmedAt >= expiresAt;
 }
 

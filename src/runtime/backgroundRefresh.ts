@@ -4,6 +4,7 @@ import { combineUnsubscribes, observeInputs } from '../store/subscriptions';
 import { createRetryingTask } from '../sync/retryingTask';
 import type { SyncClient } from '../sync/syncClient';
 import type { EventNotifier } from './events/eventNotifier';
+import type { Premium } from './premium/premium';
 import type { Reminders } from './reminders/reminders';
 import type { RuntimeCore } from './runtimeCore';
 import type { WidgetUpdater } from './widgets/widgetUpdater';
@@ -12,6 +13,7 @@ interface BackgroundRuntime extends RuntimeCore {
   startRuntime: () => Promise<void>;
   sync: SyncClient;
   notifier: EventNotifier;
+  premium: Premium;
   reminders: Reminders;
   widgets: WidgetUpdater;
 }
@@ -31,14 +33,17 @@ export function startBackgroundRegistration({ services, store }: RuntimeCore): U
 }
 
 /**
- * Syncs once, notifies of new events, then refreshes reminders and widgets. Resolves to whether it
- * succeeded, and never rejects.
+ * Syncs once, notifies of new events and reports a renewal, then refreshes reminders and widgets.
+ * Resolves to whether it succeeded, and never rejects.
  */
 export async function runBackgroundRefresh(runtime: BackgroundRuntime): Promise<boolean> {
   try {
     await runtime.startRuntime();
     runtime.time.refreshTime();
-    const outcome = await runtime.sync.syncOnce(runtime.notifier.waitUntilNotified);
+    const [outcome] = await Promise.all([
+      runtime.sync.syncOnce(runtime.notifier.waitUntilNotified),
+      runtime.premium.retryVerification(),
+    ]);
     await Promise.all([runtime.reminders.refreshReminders(), runtime.widgets.refreshWidgets()]);
     return outcome === 'synced' || outcome === 'notPaired';
   } catch (error) {

@@ -1,16 +1,17 @@
+import { ENDED_EXPIRES_AT, normalizeExpiry } from '../../contract/entitlement';
 import { ServerError, type ServerErrorCode } from '../../contract/ServerError';
 import { createFakeBlobStore } from '../../dev/fakes/fakeBlobStore';
 import { createFakePushGateway, type SentEvent } from '../../dev/fakes/fakePushGateway';
 import { decodeFakeReceipt } from '../../dev/fakes/fakeReceipt';
 import { simulateRequest } from '../../dev/fakes/simulateRequest';
 import type { NetworkMonitor } from '../../src/services/NetworkMonitor';
+import type { VerificationOptions } from '../../src/services/PurchaseApi';
 import { createEmitter } from './emitter';
 import { createFakeClock } from './fakeClock';
 import { createFakeDatabase } from './fakeDatabase';
 import { createFakeTransport } from './fakeTransport';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
-export type FakeBackend = ReturnType<FakeServer['createBackend']>;
 
 /** An in-memory server. It uses no timer, so all its work completes in microtasks. */
 export function createFakeServer(clock = createFakeClock()) {
@@ -33,11 +34,13 @@ export function createFakeServer(clock = createFakeClock()) {
       return handleCall(signIn());
     }
 
-    function verifyPurchase(uid: string, receipt: string) {
-      const purchase = decodeFakeReceipt(receipt);
-      if (!purchase) throw new ServerError('invalid-argument', 'receipt failed verification');
-      database.assignPurchase(uid, purchase);
-      return { plan: purchase.plan, expiresAt: purchase.expiresAt, trialEnds: purchase.trialEnds };
+    function verifyPurchase(uid: string, receipt: string, isRefresh = false) {
+      const vendorPurchase = decodeFakeReceipt(receipt);
+      if (!vendorPurchase) throw new ServerError('invalid-argument', 'receipt failed verification');
+      const purchase = normalizeExpiry(vendorPurchase, clock.getNowMs());
+      const isOwner = database.assignPurchase(uid, purchase, isRefresh);
+      const expiresAt = isOwner ? purchase.expiresAt : ENDED_EXPIRES_AT;
+      return { plan: purchase.plan, expiresAt, trialEnds: purchase.trialEnds };
     }
 
     const pushGateway = createFakePushGateway(clock, (sentEvent) =>
@@ -62,7 +65,8 @@ export function createFakeServer(clock = createFakeClock()) {
         deletePair: (pairId: string) => callFunction((uid) => database.deletePair(uid, pairId)),
       },
       purchaseApi: {
-        verifyPurchase: (receipt: string) => callFunction((uid) => verifyPurchase(uid, receipt)),
+        verifyPurchase: (receipt: string, options?: VerificationOptions) =>
+          callFunction((uid) => verifyPurchase(uid, receipt, options?.isRefresh)),
       },
     };
   }

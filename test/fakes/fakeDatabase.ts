@@ -1,9 +1,10 @@
-import type { VerifiedPurchase } from '../../contract/entitlement';
+import { getPairExpiresAt, type VerifiedPurchase } from '../../contract/entitlement';
 import type { Envelope } from '../../contract/envelope';
 import { INVITE_TTL_MS } from '../../contract/limits';
+import type { PairDocument } from '../../contract/pair';
 import { ServerError } from '../../contract/ServerError';
 import type { Clock } from '../../src/services/Clock';
-import type { PairDocument, RecordDocument } from '../../src/services/SyncTransport';
+import type { RecordDocument } from '../../src/services/SyncTransport';
 import { createEmitter } from './emitter';
 
 export type StoredDocument = RecordDocument & { ownerUid: string };
@@ -26,7 +27,8 @@ export function createFakeDatabase(clock: Pick<Clock, 'getNowMs'>) {
   const isMember = (uid: string, pairId: string) => !!pairs.get(pairId)?.memberIds.includes(uid);
 
   function getMemberDocuments(uid: string, pairId: string) {
-    if (!isMember(uid, pairId)) throw new ServerError('permission-denied', `${uid} is no member`);
+    if (!isMember(uid, pairId))
+      throw new ServerError('permission-denied', `${uid} is not a member`);
     return pairs.get(pairId)!.documents;
   }
 
@@ -42,7 +44,7 @@ export function createFakeDatabase(clock: Pick<Clock, 'getNowMs'>) {
       if (!memberIds) return null;
       const expiries = [...purchasesByUid]
         .filter(([uid]) => memberIds.includes(uid))
-        .map(([uid, { expiresAt }]) => [uid, expiresAt]);
+        .map(([uid, purchase]) => [uid, getPairExpiresAt(purchase)]);
       return { memberIds: [...memberIds], premiumExpiresAt: Object.fromEntries(expiries) };
     },
 
@@ -77,12 +79,15 @@ export function createFakeDatabase(clock: Pick<Clock, 'getNowMs'>) {
       pairChanges.emit();
     },
 
-    assignPurchase(uid: string, purchase: VerifiedPurchase) {
+    assignPurchase(uid: string, purchase: VerifiedPurchase, isRefresh: boolean) {
       for (const [ownerUid, { purchaseId }] of purchasesByUid) {
-        if (purchaseId === purchase.purchaseId) purchasesByUid.delete(ownerUid);
+        if (ownerUid === uid || purchaseId !== purchase.purchaseId) continue;
+        if (isRefresh) return false;
+        purchasesByUid.delete(ownerUid);
       }
       purchasesByUid.set(uid, purchase);
       pairChanges.emit();
+      return true;
     },
 
     writeDocument(ownerUid: string, envelope: Envelope) {

@@ -1,5 +1,5 @@
 import { startBillingDevice } from '../../../test/fakes/billingDevice';
-import { createFakeServer } from '../../../test/fakes/fakeBackend';
+import { createFakeServer, type FakeServer } from '../../../test/fakes/fakeBackend';
 import {
   pairDevices,
   restartDevice,
@@ -8,6 +8,7 @@ import {
 } from '../../../test/fakes/pairedRuntimes';
 import { DAY_MS } from '../../domain/durations';
 import { getPremiumSource } from '../../domain/entitlement';
+import { runBackgroundRefresh } from '../backgroundRefresh';
 
 async function listSources(...devices: FakeDevice[]) {
   await waitUntilSynced(...devices);
@@ -24,6 +25,15 @@ async function startPremiumPair() {
   await buyer.runtime.premium.purchasePlan('monthly');
   await waitUntilSynced(buyer, partner);
   return { server, buyer, partner };
+}
+
+async function restoreOnNewDevice(server: FakeServer) {
+  const device = await startBillingDevice(server, {
+    billingScenario: 'restorable',
+    storeAccountId: 'account',
+  });
+  await device.runtime.premium.restorePurchase();
+  return device;
 }
 
 it('unlocks the partner with a purchase made after pairing', async () => {
@@ -60,17 +70,51 @@ it('locks both devices when the subscription ends', async () => {
   expect(await listSources(buyer, partner)).toEqual([null, null]);
 });
 
-it.each([
-  [true, null],
-  [false, 'partner'],
-])('a day after the expiry, with isOnline %s, the source is %s', async (isOnline, expected) => {
+it('stays locked when the clock is set back after the subscription ended', async () => {
   const { server, buyer, partner } = await startPremiumPair();
-  buyer.runtime.stopRuntime();
-  partner.services.network.setOnline(isOnline);
+  buyer.billingSettings.setState({ billingScenario: 'expired' });
+  await waitUntilSynced(buyer, partner);
 
-  server.clock.advanceTime(8 * DAY_MS);
+  server.clock.advanceTime(-30 * DAY_MS);
 
-  expect(await listSources(partner)).toEqual([expected]);
+  expect(await listSources(buyer, partner)).toEqual([null, null]);
+});
+
+describe("at the end of the 7-day trial, while the buyer's app is closed", () => {
+  it.each([
+    [9, 'partner'],
+    [10, null],
+  ])("on day %i the partner's source is %s", async (dayCount, expected) => {
+    const { server, buyer, partner } = await startPremiumPair();
+    buyer.runtime.stopRuntime();
+
+    server.clock.advanceTime(dayCount * DAY_MS);
+
+    expect(await listSources(partner)).toEqual([expected]);
+  });
+
+  it('an offline partner stays unlocked past the known expiry', async () => {
+    const { server, buyer, partner } = await startPremiumPair();
+    buyer.runtime.stopRuntime();
+    partner.services.network.setOnline(false);
+
+    server.clock.advanceTime(11 * DAY_MS);
+
+    expect(await listSources(partner)).toEqual(['partner']);
+  });
+
+  it('a background refresh reports a renewal that could not be sent before', async () => {
+    const { server, buyer, partner } = await startPremiumPair();
+    buyer.services.lifecycle.setForeground(false);
+    buyer.backend.session.failureCode = 'unavailable';
+    server.clock.advanceTime(20 * DAY_MS);
+    await waitUntilSynced(buyer);
+    buyer.backend.session.failureCode = null;
+
+    await runBackgroundRefresh(buyer.runtime);
+
+    expect(await listSources(partner)).toEqual(['partner']);
+  });
 });
 
 it('locks only the partner on unpairing', async () => {
@@ -90,28 +134,49 @@ it('keeps the own purchase after deleteAllData', async () => {
 });
 
 describe('after a restore on a new device', () => {
-  async function restoreOnNewDevice() {
-    const { server, partner } = await startPremiumPair();
-    const newDevice = await startBillingDevice(server, {
-      billingScenario: 'restorable',
-      storeAccountId: 'account',
-    });
-    await newDevice.runtime.premium.restorePurchase();
-    return { newDevice, partner };
-  }
-
   it('moves the purchase out of the former pair', async () => {
-    const { newDevice, partner } = await restoreOnNewDevice();
+    const { server, partner } = await startPremiumPair();
+
+    const newDevice = await restoreOnNewDevice(server);
 
     expect(await listSources(newDevice, partner)).toEqual(['own', null]);
   });
 
   it('unlocks the partner once they pair again', async () => {
-    const { newDevice, partner } = await restoreOnNewDevice();
+    const { server, partner } = await startPremiumPair();
+    const newDevice = await restoreOnNewDevice(server);
     await partner.runtime.sync.pairing.leavePair();
 
     await pairDevices(partner, newDevice);
 
     expect(await listSources(newDevice, partner)).toEqual(['own', 'partner']);
+  });
+});
+
+describe('a renewal on the former device, after a restore on a new one', () => {
+  async function renewOnFormerDevice() {
+    const server = createFakeServer();
+    const formerDevice = await startBillingDevice(server, { storeAccountId: 'account' });
+    await formerDevice.runtime.premium.purchasePlan('monthly');
+    const newDevice = await restoreOnNewDevice(server);
+    const partner = await startBillingDevice(server);
+    await pairDevices(newDevice, partner);
+    server.clock.advanceTime(8 * DAY_MS);
+    await waitUntilSynced(formerDevice);
+    return { formerDevice, partner };
+  }
+
+  it('does not move the purchase back', async () => {
+    const { formerDevice, partner } = await renewOnFormerDevice();
+
+    expect(await listSources(formerDevice, partner)).toEqual([null, 'partner']);
+  });
+
+  it('does not prevent a restore on the former device', async () => {
+    const { formerDevice } = await renewOnFormerDevice();
+
+    await formerDevice.runtime.premium.restorePurchase();
+
+    expect(await listSources(formerDevice)).toEqual(['own']);
   });
 });

@@ -72,10 +72,15 @@ describe('when verifyPurchase fails', () => {
     return device;
   }
 
-  it('stays locked and pending, although the store reports Premium', async () => {
+  it('stays locked, although the store reports Premium', async () => {
     const device = await purchaseWithFailure('unavailable');
 
     expect(await isPremium(device)).toBe(false);
+  });
+
+  it('reports the verification as pending', async () => {
+    const device = await purchaseWithFailure('unavailable');
+
     expect(device.runtime.premium.verification.getState()).toBe('pending');
   });
 

@@ -28,7 +28,7 @@ export interface Premium {
 export function createPremium(core: RuntimeCore, syncStatus: Observable<SyncStatus>): Premium {
   const { services, store, time } = core;
   const { billing, clock, lifecycle, network } = services;
-  const { state, verifyIfDue, invalidateResult } = createReceiptVerification(core);
+  const { state, verifyIfDue, markAsRequestedByUser } = createReceiptVerification(core);
   const verificationTask = createRetryingTask(services, 'verify the receipt', verifyIfDue);
 
   function retryVerification(): Promise<void> {
@@ -36,7 +36,7 @@ export function createPremium(core: RuntimeCore, syncStatus: Observable<SyncStat
   }
 
   function verifyNewReceipt(): Promise<void> {
-    invalidateResult();
+    markAsRequestedByUser();
     return retryVerification();
   }
 

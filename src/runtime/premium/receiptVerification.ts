@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { ServerError } from '../../../contract/ServerError';
-import { isVerificationDue, type StoreStatus } from '../../domain/entitlement';
+import { isExpiryConfirmed, isVerificationDue, type StoreStatus } from '../../domain/entitlement';
 import type { Observable } from '../../store/Observable';
 import { createSerialQueue } from '../../store/serialQueue';
 import { requireBackend } from '../../sync/requireBackend';
@@ -13,8 +13,8 @@ export interface ReceiptVerification {
   state: Observable<VerificationState>;
   /** Sends the receipt if it is due and the device is online. Rejects when the request fails. */
   verifyIfDue: () => Promise<void>;
-  /** Makes the receipt due even if the server has replied to it before. */
-  invalidateResult: () => void;
+  /** Makes the receipt due, and lets its verification move the purchase from another device. */
+  markAsRequestedByUser: () => void;
 }
 
 export function createReceiptVerification({ services, store }: RuntimeCore): ReceiptVerification {
@@ -22,21 +22,24 @@ export function createReceiptVerification({ services, store }: RuntimeCore): Rec
   const state = createStore<VerificationState>(() => 'idle');
   const runSerially = createSerialQueue();
   let refusedReceipt: string | null = null;
+  let isRequestedByUser = false;
 
   async function findDueStatus(): Promise<StoreStatus | null> {
     const { own } = store.premium.getState();
-    const status = (await billing.getStatus()) ?? own?.storeStatus;
+    const storedStatus = own && !isExpiryConfirmed(own) ? own.storeStatus : null;
+    const status = (await billing.getStatus()) ?? storedStatus;
     if (!status || status.receipt === refusedReceipt) return null;
-    const isDue =
-      state.getState() === 'pending' || isVerificationDue(own, status, clock.getNowMs());
+    const isDue = isRequestedByUser || isVerificationDue(own, status, clock.getNowMs());
     return isDue ? { premium: status.premium, receipt: status.receipt } : null;
   }
 
   async function verifyStatus(storeStatus: StoreStatus): Promise<void> {
     const { purchaseApi } = await requireBackend(services);
-    const entitlement = await purchaseApi.verifyPurchase(storeStatus.receipt);
+    const isRefresh = store.premium.getState().own !== null && !isRequestedByUser;
+    const entitlement = await purchaseApi.verifyPurchase(storeStatus.receipt, { isRefresh });
     const own = { ...entitlement, storeStatus, confirmedAt: clock.getNowMs() };
     await store.premium.updateValue((grants) => ({ ...grants, own }));
+    if (!isRefresh) isRequestedByUser = false;
     state.setState('idle');
   }
 
@@ -67,7 +70,8 @@ export function createReceiptVerification({ services, store }: RuntimeCore): Rec
   return {
     state,
     verifyIfDue: () => runSerially(verifyIfDue),
-    invalidateResult() {
+    markAsRequestedByUser() {
+      isRequestedByUser = true;
       refusedReceipt = null;
       state.setState('pending');
     },

@@ -17,7 +17,7 @@ async function simulatePartialUpload(blobPath: string) {
 }
 
 describe('putBlob', () => {
-  it("accepts a member who is covered by the partner's Premium", async () => {
+  it('accepts a member whose partner owns the purchase', async () => {
     const { joiner } = await server.createPremiumPair();
 
     expect(await joiner.callFunction('putBlob', createBlobRequest())).toHaveProperty('blobRef');

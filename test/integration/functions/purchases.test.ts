@@ -1,3 +1,5 @@
+import { ENDED_EXPIRES_AT } from '../../../contract/entitlement';
+import { RENEWAL_GRACE_PERIOD_MS } from '../../../contract/limits';
 import { closeAdminDatabases } from '../../emulator/adminDatabase';
 import { createPairId, createReceipt } from '../../emulator/sampleValues';
 import { createHandlerServer } from './handlerServer';
@@ -8,6 +10,7 @@ const ENTITLEMENT = {
   trialEnds: Date.parse('2027-01-16'),
 } as const;
 const PURCHASE = { ...ENTITLEMENT, purchaseId: 'purchase-1' };
+const PAIR_EXPIRES_AT = PURCHASE.expiresAt + RENEWAL_GRACE_PERIOD_MS;
 const receipt = createReceipt(PURCHASE);
 
 let server: ReturnType<typeof createHandlerServer>;
@@ -41,7 +44,7 @@ it("writes premiumExpiresAt to the buyer's pair", async () => {
   const { pairId, creator } = await server.createPremiumPair(receipt);
 
   expect(await server.readPairField(pairId, 'premiumExpiresAt')).toEqual({
-    [creator.uid]: PURCHASE.expiresAt,
+    [creator.uid]: PAIR_EXPIRES_AT,
   });
 });
 
@@ -53,7 +56,7 @@ it('copies an earlier purchase on createPair', async () => {
   await buyer.callFunction('createPair', { pairId });
 
   expect(await server.readPairField(pairId, 'premiumExpiresAt')).toEqual({
-    [buyer.uid]: PURCHASE.expiresAt,
+    [buyer.uid]: PAIR_EXPIRES_AT,
   });
 });
 
@@ -65,7 +68,7 @@ it('copies an earlier purchase on joinPair', async () => {
   await buyer.callFunction('joinPair', { pairId });
 
   expect(await server.readPairField(pairId, 'premiumExpiresAt')).toEqual({
-    [buyer.uid]: PURCHASE.expiresAt,
+    [buyer.uid]: PAIR_EXPIRES_AT,
   });
 });
 
@@ -77,9 +80,8 @@ it('moves premiumExpiresAt into the past for an expired receipt', async () => {
     receipt: createReceipt({ ...PURCHASE, expiresAt }),
   });
 
-  expect(await server.readPairField(pairId, 'premiumExpiresAt')).toEqual({
-    [creator.uid]: expiresAt,
-  });
+  const premiumExpiresAt = await server.readPairField(pairId, 'premiumExpiresAt');
+  expect(premiumExpiresAt[creator.uid]).toBeLessThan(server.clock.getNowMs());
 });
 
 describe('a restore by another uid', () => {
@@ -105,7 +107,7 @@ describe('a restore by another uid', () => {
     await joiner.callFunction('verifyPurchase', { receipt });
 
     expect(await server.readPairField(pairId, 'premiumExpiresAt')).toEqual({
-      [joiner.uid]: PURCHASE.expiresAt,
+      [joiner.uid]: PAIR_EXPIRES_AT,
     });
   });
 
@@ -115,5 +117,25 @@ describe('a restore by another uid', () => {
     await Promise.all(buyers.map((buyer) => buyer.callFunction('verifyPurchase', { receipt })));
 
     expect(await server.firestore.collection('entitlements').listDocuments()).toHaveLength(1);
+  });
+});
+
+describe('a refresh by another uid', () => {
+  const request = { receipt, isRefresh: true };
+
+  it('reports the purchase as ended', async () => {
+    await server.createPremiumPair(receipt);
+
+    const entitlement = await server.createCaller().callFunction('verifyPurchase', request);
+
+    expect(entitlement.expiresAt).toBe(ENDED_EXPIRES_AT);
+  });
+
+  it("keeps the owner's entitlement", async () => {
+    const { creator } = await server.createPremiumPair(receipt);
+
+    await server.createCaller().callFunction('verifyPurchase', request);
+
+    expect(await server.readDocument(`entitlements/${creator.uid}`)).toEqual(PURCHASE);
   });
 });

@@ -13,11 +13,24 @@ function createIdField() {
   return { id: createRecordId(recordCount) };
 }
 
+export function buildNoteData(fields: Partial<RecordData<'nudge'>> = {}): RecordData<'nudge'> {
+  const sentAt = fields.sentAt ?? NOW_MS;
+  const state = { sentAt, expiresAt: sentAt + NOTE_TTL_MS, kept: false };
+  return { from: DEVICE_ID, kind: 'note', text: 'Five more sleeps', ...state, ...fields };
+}
+
+/** By default it is an unopened snap. */
+export function buildMediaData(
+  fields: Partial<RecordData<'ephemeral'>> = {},
+): RecordData<'ephemeral'> {
+  const blob = { mimeType: 'image/jpeg', blobRef: 'blob', blobKey: 'a2V5', durationSec: 0 };
+  const state = { sentAt: NOW_MS, openedAt: null, expiresAt: null, kept: false };
+  return { from: DEVICE_ID, kind: 'photo', ...blob, ...state, ...fields };
+}
+
 /** Without `text` it is a tap. */
 export function buildNudge(fields: Partial<RecordData<'nudge'>> = {}): Nudge {
-  const sentAt = fields.sentAt ?? NOW_MS;
-  const data = { from: DEVICE_ID, text: '', sentAt, expiresAt: sentAt + NOTE_TTL_MS, kept: false };
-  return buildRecord('nudge', { kind: 'note', ...data, ...fields }, createIdField());
+  return buildRecord('nudge', buildNoteData({ text: '', ...fields }), createIdField());
 }
 
 export function buildFlower(fields: Partial<RecordData<'flower'>> = {}): Flower {
@@ -25,9 +38,6 @@ export function buildFlower(fields: Partial<RecordData<'flower'>> = {}): Flower 
   return buildRecord('flower', { type: 'rose', ...data, ...fields }, createIdField());
 }
 
-/** By default it is an unopened snap. */
 export function buildEphemeral(fields: Partial<RecordData<'ephemeral'>> = {}): Ephemeral {
-  const blob = { mimeType: 'image/jpeg', blobRef: 'blob', blobKey: 'a2V5', durationSec: 0 };
-  const state = { from: DEVICE_ID, sentAt: NOW_MS, openedAt: null, expiresAt: null, kept: false };
-  return buildRecord('ephemeral', { kind: 'photo', ...blob, ...state, ...fields }, createIdField());
+  return buildRecord('ephemeral', buildMediaData(fields), createIdField());
 }

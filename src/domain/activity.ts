@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MOOD_FIELDS } from './moods';
 import { CRAVINGS, MOODS } from './recordData';
 
-/** What the partner did. An event alone does not tell: its decrypted record does. */
+/** The partner's action, derived from an event and its decrypted record. */
 export const activityKindSchema = z.enum([
   'tap',
   'note',

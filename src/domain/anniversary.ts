@@ -2,7 +2,7 @@ import type { DateTime } from 'luxon';
 import {
   addToDate,
   countDaysAway,
-  countDaysBetween,
+  getElapsedFraction,
   parseDate,
   type CalendarDate,
 } from './calendarDate';
@@ -56,5 +56,5 @@ export function getNextAnniversary(
 export function getAnniversaryProgress(startDate: CalendarDate, now: DateTime): number {
   const next = getNextAnniversary(startDate, now);
   const previous = getAnniversary(startDate, next.yearCount - 1);
-  return Math.max(0, 1 - next.daysAway / countDaysBetween(previous.date, next.date));
+  return getElapsedFraction(previous.date, next.date, now);
 }

@@ -41,3 +41,13 @@ export function countWholeMonths(startDate: CalendarDate, endDate: CalendarDate)
   const isPastEnd = addToDate(startDate, { months: monthCount }) > endDate;
   return Math.max(0, isPastEnd ? monthCount - 1 : monthCount);
 }
+
+/** Returns the elapsed fraction of the days from `startDate` to a later `endDate`, from 0 to 1. */
+export function getElapsedFraction(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+  now: DateTime,
+): number {
+  const fraction = 1 - countDaysAway(endDate, now) / countDaysBetween(startDate, endDate);
+  return Math.min(Math.max(fraction, 0), 1);
+}

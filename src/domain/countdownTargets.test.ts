@@ -40,3 +40,12 @@ it('orders plans by instant, whatever their offsets', () => {
 it("dates a plan in the device's zone", () => {
   expect(createPlanTarget(buildPlan('2027-01-15T02:00:00+09:00'), now).date).toBe('2027-01-14');
 });
+
+it("dates a plan again after the device's zone changes", () => {
+  const plan = buildPlan('2027-01-15T02:00:00+09:00');
+  createPlanTarget(plan, now);
+
+  const { date } = createPlanTarget(plan, now.setZone('Asia/Tokyo'));
+
+  expect(date).toBe('2027-01-15');
+});

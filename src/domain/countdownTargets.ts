@@ -1,9 +1,10 @@
-import { DateTime } from 'luxon';
+import type { DateTime, Zone } from 'luxon';
 import { getAnniversary, getNextAnniversary, type Anniversary } from './anniversary';
 import { addToDate, getLocalDate, type CalendarDate } from './calendarDate';
 import { compareStrings } from './compareStrings';
 import type { Language } from './languages';
 import { listMilestones, type Milestone } from './milestones';
+import { getPlanTime } from './planTime';
 import type { CoupleData, PlanKind } from './recordData';
 import type { Plan } from './records';
 
@@ -36,9 +37,19 @@ export function createMilestoneTarget(milestone: Milestone): MilestoneTarget {
   return { ...milestone, id: `${milestone.unit}-${milestone.count}`, kind: 'milestone' };
 }
 
+/** A zone conversion calls `Intl`, which is too slow to repeat for every plan after each save. */
+const cachedDatesByPlan = new WeakMap<Plan, { zone: Zone; date: CalendarDate }>();
+
+function getPlanDate(plan: Plan, now: DateTime): CalendarDate {
+  const cached = cachedDatesByPlan.get(plan);
+  if (cached?.zone.equals(now.zone)) return cached.date;
+  const date = getLocalDate(getPlanTime(plan, now));
+  cachedDatesByPlan.set(plan, { zone: now.zone, date });
+  return date;
+}
+
 export function createPlanTarget(plan: Plan, now: DateTime): PlanTarget {
-  const localTime = DateTime.fromMillis(Date.parse(plan.data.at), { zone: now.zone });
-  return { id: plan.id, kind: plan.data.kind, date: getLocalDate(localTime), plan };
+  return { id: plan.id, kind: plan.data.kind, date: getPlanDate(plan, now), plan };
 }
 
 /** Lists the plans of today and later, soonest first. */

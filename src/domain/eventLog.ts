@@ -18,7 +18,7 @@ export const eventLogSchema = z.object({
   /** Events before this server time are pruned from `handledEvents`, and count as handled. */
   prunedBefore: z.number(),
   unreadCounts: z.partialRecord(activityKindSchema, z.int()),
-  /** Those that have not played yet, oldest first. */
+  /** The queue of celebrations to play, oldest first. */
   celebrations: z.array(celebrationSchema),
 });
 

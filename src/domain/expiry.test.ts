@@ -1,9 +1,9 @@
 import { buildMomentData, buildRecord, DEVICE_ID } from '../../test/builders';
-import { buildMediaData, buildNoteData, SENT_AT } from '../../test/expiringRecords';
+import { buildMediaData, buildNoteData, NOW_MS } from '../../test/partnerBuilders';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { getMediaState, isMediaListed, isRemovable } from './expiry';
 
-const OPENED = { openedAt: SENT_AT, expiresAt: SENT_AT + 20 * MINUTE_MS };
+const OPENED = { openedAt: NOW_MS, expiresAt: NOW_MS + 20 * MINUTE_MS };
 const MOOD = { date: '2027-01-09', deviceId: DEVICE_ID, mood: 'happy', craving: null };
 
 describe('getMediaState', () => {
@@ -15,7 +15,7 @@ describe('getMediaState', () => {
     { fields: { ...OPENED, blobKey: '' }, elapsedMs: 0, expected: 'expired' },
     { fields: { ...OPENED, kept: true }, elapsedMs: 30 * DAY_MS, expected: 'kept' },
   ])('is $expected after $elapsedMs ms', ({ fields, elapsedMs, expected }) => {
-    expect(getMediaState(buildMediaData(fields), SENT_AT + elapsedMs)).toBe(expected);
+    expect(getMediaState(buildMediaData(fields), NOW_MS + elapsedMs)).toBe(expected);
   });
 });
 
@@ -30,10 +30,10 @@ describe('isMediaListed', () => {
 
 describe('isRemovable', () => {
   it.each([
-    ['a note', buildRecord('nudge', buildNoteData()), SENT_AT + DAY_MS],
+    ['a note', buildRecord('nudge', buildNoteData()), NOW_MS + DAY_MS],
     ['a mood', buildRecord('dailyMood', MOOD), Date.parse('2027-01-11T00:00Z')],
-    ['unopened media', buildRecord('ephemeral', buildMediaData()), SENT_AT + 9 * DAY_MS],
-    ['opened media', buildRecord('ephemeral', buildMediaData(OPENED)), SENT_AT + 9 * DAY_MS],
+    ['unopened media', buildRecord('ephemeral', buildMediaData()), NOW_MS + 9 * DAY_MS],
+    ['opened media', buildRecord('ephemeral', buildMediaData(OPENED)), NOW_MS + 9 * DAY_MS],
   ])('becomes true for %s at its removal time', (_name, record, removalTimeMs) => {
     expect(isRemovable(record, removalTimeMs - 1)).toBe(false);
     expect(isRemovable(record, removalTimeMs)).toBe(true);
@@ -45,6 +45,6 @@ describe('isRemovable', () => {
     ['a tombstone', buildRecord('nudge', null)],
     ['a moment', buildRecord('moment', buildMomentData())],
   ])('stays false for %s', (_name, record) => {
-    expect(isRemovable(record, SENT_AT + 1000 * DAY_MS)).toBe(false);
+    expect(isRemovable(record, NOW_MS + 1000 * DAY_MS)).toBe(false);
   });
 });

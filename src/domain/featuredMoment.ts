@@ -1,7 +1,7 @@
 import type { DateTime } from 'luxon';
 import { getLocalDate, parseDate } from './calendarDate';
-import { compareStrings } from './compareStrings';
 import type { Moment } from './records';
+import { compareMoments } from './storyTimeline';
 
 const MONTH_DAY_INDEX = 'YYYY-'.length;
 
@@ -11,14 +11,11 @@ export interface FeaturedMoment {
   yearsAgo: number | null;
 }
 
-/** A tie goes to the greater id, so that both devices select the same moment. */
 function findLatestMoment(moments: readonly Moment[]): Moment | null {
-  return moments.reduce<Moment | null>((latest, moment) => {
-    if (latest === null) return moment;
-    const order =
-      compareStrings(moment.data.date, latest.data.date) || compareStrings(moment.id, latest.id);
-    return order > 0 ? moment : latest;
-  }, null);
+  return moments.reduce<Moment | null>(
+    (latest, moment) => (latest === null || compareMoments(moment, latest) > 0 ? moment : latest),
+    null,
+  );
 }
 
 /** Selects a moment whose anniversary is today or, without one, the latest moment. */

@@ -1,4 +1,4 @@
-export const MAX_PHOTO_SIDE_PX = 1600;
+const MAX_PHOTO_SIDE_PX = 1600;
 export const TARGET_PHOTO_BYTES = 500_000;
 
 export interface PhotoSize {

@@ -1,6 +1,6 @@
-import { MAX_LEVEL } from './waveform';
 import { z } from 'zod';
 import { emojiSchema, nameSchema, noteSchema, titleSchema } from './text';
+import { MAX_LEVEL } from './waveform';
 
 export const PLAN_KINDS = ['plan', 'reunion'] as const;
 export const FLOWER_TYPES = ['rose', 'tulip', 'daisy', 'lily', 'sunflower', 'orchid'] as const;
@@ -34,10 +34,14 @@ export const CRAVINGS = [
 ] as const;
 export const MAX_VOICE_DURATION_SEC = 15;
 
+/** The years 1900 to 2999. Date arithmetic on them never leaves the four-digit years. */
+const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
+export const MAX_TIMESTAMP = Date.UTC(3000, 0, 1);
+
 export const deviceIdSchema = z.guid();
-const dateSchema = z.iso.date();
-/** Epoch milliseconds, within the range of `Date`. */
-const timestampSchema = z.int().min(0).max(8.64e15);
+const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN);
+/** Epoch milliseconds. */
+const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 
 /** The content of each record type. */
 export const recordDataSchemas = {
@@ -57,7 +61,7 @@ export const recordDataSchemas = {
   plan: z.object({
     kind: z.enum(PLAN_KINDS),
     title: titleSchema,
-    at: z.iso.datetime({ offset: true }),
+    at: z.iso.datetime({ offset: true }).regex(SUPPORTED_YEAR_PATTERN),
     tz: z.string(),
     emoji: emojiSchema,
     shared: z.boolean(),

@@ -3,9 +3,9 @@ import { addToDate, getLocalDate, parseDate, type CalendarDate } from './calenda
 import { compareStrings } from './compareStrings';
 import type { CountdownTarget } from './countdownTargets';
 
-export const REMINDER_HOUR = 9;
+const REMINDER_HOUR = 9;
 /** iOS keeps at most 64 scheduled notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 const LEAD_TIMES = [
   { kind: 'twoWeeks', dayCount: 14 },

@@ -19,8 +19,8 @@ export interface YearHeading {
 export type TimelineItem = YearHeading | Moment;
 
 /** Equal dates are ordered by id, so that both devices show the same order. */
-function compareMoments(first: Moment, second: Moment): number {
-  return compareStrings(first.data.date, second.data.date) || compareStrings(first.id, second.id);
+export function compareMoments(left: Moment, right: Moment): number {
+  return compareStrings(left.data.date, right.data.date) || compareStrings(left.id, right.id);
 }
 
 /** Sorts `moments` from earliest to latest, with a heading before the first of each year. */

@@ -10,7 +10,7 @@ const MAX_FIELD_BYTES = 5000;
 export type TextErrorCode = 'required' | 'tooLong' | 'tooLarge';
 
 /** Composes accents, replaces line breaks and tabs with a space, and trims invisible padding. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\u200B/g, '')

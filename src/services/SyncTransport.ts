@@ -9,8 +9,6 @@ export interface SnapshotObserver<Snapshot> {
   onError: (error: ServerError) => void;
 }
 
-export type { PairDocument };
-
 /** Selects the documents that `ownerUid` wrote with `syncedAt >= sinceMs`. */
 export interface RecordQuery {
   ownerUid: string;

@@ -87,8 +87,8 @@ export function createConnectionManager(context: SyncContext): ConnectionManager
       services.lifecycle.subscribeToForeground(handleForegroundChange),
       restartOnChange(
         [demand, status],
-        () => shouldConnect() || null,
-        () => startNetworkActivity(context),
+        () => (shouldConnect() ? context : null),
+        startNetworkActivity,
       ),
     ]);
   }

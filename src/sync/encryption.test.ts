@@ -6,7 +6,12 @@ import { buildMomentData, buildRecord, createRecordId, DEVICE_ID } from '../../t
 import { createFakeRandom } from '../../test/fakes/fakeRandom';
 import fixtures from '../../test/fixtures/encryption.json';
 import { recordDataSchemas } from '../domain/recordData';
-import { countPayloadBytes, MAX_PAYLOAD_BYTES } from '../domain/records';
+import {
+  countPayloadBytes,
+  COUPLE_RECORD_ID,
+  FINAL_UPDATED_AT,
+  MAX_PAYLOAD_BYTES,
+} from '../domain/records';
 import { encryptMessage } from './byteEncryption';
 import { createPairCipher, decryptRecord, derivePairKey, encryptRecord } from './encryption';
 
@@ -128,4 +133,14 @@ describe('decryptRecord', () => {
 
     fc.assert(property, FUZZ_OPTIONS);
   });
+});
+
+it.each([
+  ["the couple's id", { id: COUPLE_RECORD_ID }],
+  ['FINAL_UPDATED_AT', { updatedAt: FINAL_UPDATED_AT }],
+  ['an oversized payload', { data: buildMomentData({ note: 'x'.repeat(MAX_PAYLOAD_BYTES) }) }],
+])('rejects an authentic moment with %s, which an import would refuse', (_description, fields) => {
+  const cipher = createPairCipher(bytesToHex(pairKey.key), random);
+
+  expect(cipher.decryptRecord(cipher.encryptRecord({ ...moment, ...fields }))).toBeNull();
 });

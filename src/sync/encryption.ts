@@ -3,9 +3,12 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { base64 } from '@scure/base';
 import type { Envelope } from '../../contract/envelope';
-import type { CalendarDate } from '../domain/calendarDate';
+import type { MoodMatch } from '../domain/moods';
 import { parseJson } from '../domain/parseJson';
 import {
+  hasValidId,
+  hasValidUpdatedAt,
+  MAX_PAYLOAD_BYTES,
   recordPayloadSchema,
   serializePayload,
   type RecordPayload,
@@ -30,12 +33,6 @@ export interface PairKey {
   pairId: string;
 }
 
-export interface MatchSubject {
-  date: CalendarDate;
-  field: 'mood' | 'craving';
-  value: string;
-}
-
 /** The operations that need the pair key. The key itself stays in this module. */
 export interface PairCipher {
   pairId: string;
@@ -43,7 +40,7 @@ export interface PairCipher {
   /** Returns `null` for an envelope that fails authentication or validation. */
   decryptRecord: (envelope: Envelope) => RecordVersion | null;
   /** Equal on both devices, and opaque to the server. */
-  deriveMatchFlag: (subject: MatchSubject) => string;
+  deriveMatchFlag: (match: MoodMatch) => string;
 }
 
 function deriveBytes(inputKey: Uint8Array, info: string, byteCount: number): Uint8Array {
@@ -100,7 +97,8 @@ function decodeMessage({ nonce, ciphertext }: Envelope): EncryptedMessage | null
 export function decryptRecord(envelope: Envelope, key: Uint8Array): RecordPayload | null {
   const message = decodeMessage(envelope);
   const plaintext = message && decryptMessage(message, key, getAssociatedData(envelope));
-  return plaintext && parseJson(bytesToUtf8(plaintext), recordPayloadSchema);
+  if (!plaintext || plaintext.length > MAX_PAYLOAD_BYTES) return null;
+  return parseJson(bytesToUtf8(plaintext), recordPayloadSchema);
 }
 
 export function createPairCipher(keyHex: string, random: RandomSource): PairCipher {
@@ -111,7 +109,9 @@ export function createPairCipher(keyHex: string, random: RandomSource): PairCiph
     encryptRecord: (record) => encryptRecord(record, { key, pairId }, random),
     decryptRecord(envelope) {
       const payload = decryptRecord(envelope, key);
-      return payload && { id: envelope.id, updatedAt: envelope.updatedAt, ...payload };
+      if (!payload) return null;
+      const record = { id: envelope.id, updatedAt: envelope.updatedAt, ...payload };
+      return hasValidId(record) && hasValidUpdatedAt(record) ? record : null;
     },
     deriveMatchFlag: ({ date, field, value }) =>
       bytesToHex(deriveBytes(key, `match:${date}:${field}:${value}`, MATCH_FLAG_BYTE_COUNT)),

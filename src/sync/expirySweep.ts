@@ -24,9 +24,11 @@ function listRemovableIds({ services, store }: SyncContext): string[] {
 }
 
 /** The deletion is queued before the row is removed, so no crash leaves a document behind. */
-async function removeExpiredRecords(context: SyncContext): Promise<void> {
-  const { store, calls } = context;
-  const expiredIds = new Set(listRemovableIds(context));
+async function removeExpiredRecords(
+  { store, calls }: SyncContext,
+  listExpiredIds: () => string[],
+): Promise<void> {
+  const expiredIds = new Set(listExpiredIds());
   if (expiredIds.size === 0) return;
 
   const { membership } = store.pairing.getState();
@@ -38,14 +40,25 @@ async function removeExpiredRecords(context: SyncContext): Promise<void> {
   }
   await store.records.applyChanges(() => ({
     // A keep may have been stored since the first check.
-    removedIds: listRemovableIds(context).filter((id) => expiredIds.has(id)),
+    removedIds: listExpiredIds().filter((id) => expiredIds.has(id)),
   }));
+}
+
+/** An unsent note has a document if only its acknowledgement was lost. */
+export function discardUnsentNotes(context: SyncContext, ids: readonly string[]): Promise<void> {
+  const { services, store } = context;
+  return removeExpiredRecords(context, () =>
+    ids.filter((id) => {
+      const note = store.records.getRecord('nudge', id);
+      return note !== null && isUnsentNote(store, note, services.clock.getNowMs());
+    }),
+  );
 }
 
 /** Removes expired rows and this uid's documents for them, now and at each change of `time`. */
 export function startExpirySweep(context: SyncContext, time: TimeTicks): Unsubscribe {
   const task = createRetryingTask(context.services, 'remove expired records', () =>
-    removeExpiredRecords(context),
+    removeExpiredRecords(context, () => listRemovableIds(context)),
   );
   task.requestRun();
   return combineUnsubscribes([task.stop, time.subscribe(task.requestRun)]);

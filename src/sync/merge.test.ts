@@ -1,5 +1,5 @@
 import { buildMomentData, buildPlanData, buildRecord } from '../../test/builders';
-import { buildNoteData, SENT_AT } from '../../test/expiringRecords';
+import { buildNoteData, NOW_MS } from '../../test/partnerBuilders';
 import { mergeRecord } from './merge';
 
 const LESSER_DEVICE_ID = '00000000-0000-4000-8000-000000000001';
@@ -8,7 +8,7 @@ const GREATER_DEVICE_ID = 'ffffffff-0000-4000-8000-000000000001';
 const local = buildRecord('moment', buildMomentData(), { updatedAt: 100 });
 
 it('stores an unknown record without queueing it', () => {
-  expect(mergeRecord(undefined, local, SENT_AT)).toEqual({ record: local, isPending: false });
+  expect(mergeRecord(undefined, local, NOW_MS)).toEqual({ record: local, isPending: false });
 });
 
 it.each([
@@ -17,7 +17,7 @@ it.each([
 ])('stores and queues a version with %s', (_name, fields) => {
   const remote = { ...local, ...fields };
 
-  expect(mergeRecord(local, remote, SENT_AT)).toEqual({ record: remote, isPending: true });
+  expect(mergeRecord(local, remote, NOW_MS)).toEqual({ record: remote, isPending: true });
 });
 
 it.each([
@@ -25,17 +25,17 @@ it.each([
   ['an equal updatedAt and a lesser deviceId', { deviceId: LESSER_DEVICE_ID }],
   ['an equal updatedAt and deviceId', {}],
 ])('ignores a version with %s', (_name, fields) => {
-  expect(mergeRecord(local, { ...local, ...fields }, SENT_AT)).toBeNull();
+  expect(mergeRecord(local, { ...local, ...fields }, NOW_MS)).toBeNull();
 });
 
 it('keeps a tombstone against an older edit', () => {
-  expect(mergeRecord({ ...local, data: null, updatedAt: 101 }, local, SENT_AT)).toBeNull();
+  expect(mergeRecord({ ...local, data: null, updatedAt: 101 }, local, NOW_MS)).toBeNull();
 });
 
 it("does not queue a newer version of the partner's profile", () => {
   const profile = buildRecord('profile', { name: 'Ren' }, { updatedAt: 100 });
 
-  expect(mergeRecord(profile, { ...profile, updatedAt: 101 }, SENT_AT)?.isPending).toBe(false);
+  expect(mergeRecord(profile, { ...profile, updatedAt: 101 }, NOW_MS)?.isPending).toBe(false);
 });
 
 it('ignores a note that has already expired', () => {
@@ -47,5 +47,5 @@ it('ignores a note that has already expired', () => {
 it('ignores a private plan', () => {
   const plan = buildRecord('plan', buildPlanData({ shared: false }));
 
-  expect(mergeRecord(undefined, plan, SENT_AT)).toBeNull();
+  expect(mergeRecord(undefined, plan, NOW_MS)).toBeNull();
 });

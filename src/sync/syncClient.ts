@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { MoodMatch } from '../domain/moods';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AppStore } from '../store/appStore';
 import type { Observable } from '../store/Observable';
@@ -6,8 +7,7 @@ import { createSerialQueue } from '../store/serialQueue';
 import { combineUnsubscribes } from '../store/subscriptions';
 import { createCallQueue, type Call } from './calls/callQueue';
 import { createConnectionManager, type ConnectionManager } from './connectionManager';
-import type { MatchSubject } from './encryption';
-import { startExpirySweep } from './expirySweep';
+import { discardUnsentNotes, startExpirySweep } from './expirySweep';
 import { deleteStaleSecrets } from './membership';
 import { createPairingActions, type PairingActions } from './pairing/pairingActions';
 import { loadPairCipher } from './pairing/pairSecrets';
@@ -24,7 +24,9 @@ export interface SyncClient extends Pick<ConnectionManager, 'syncOnce'> {
   /** Persists `call`, or does nothing without a pair. An event's record must be saved first. */
   enqueueCall: (call: Exclude<Call, { name: 'deleteRecord' | 'deletePair' }>) => Promise<void>;
   /** Returns `null` without a pair. */
-  getMatchFlag: (subject: MatchSubject) => Promise<string | null>;
+  getMatchFlag: (match: MoodMatch) => Promise<string | null>;
+  /** Removes notes that expired before their upload was acknowledged, without tombstones. */
+  discardUnsentNotes: (ids: readonly string[]) => Promise<void>;
 }
 
 export function createSyncClient(services: SyncServices, store: AppStore): SyncClient {
@@ -37,6 +39,7 @@ export function createSyncClient(services: SyncServices, store: AppStore): SyncC
   return {
     status,
     pairing: createPairingActions(context),
+    discardUnsentNotes: (ids) => discardUnsentNotes(context, ids),
 
     async startSync(time) {
       await calls.loadCalls();
@@ -58,9 +61,9 @@ export function createSyncClient(services: SyncServices, store: AppStore): SyncC
       if (membership) await calls.appendCalls(membership.pairId, [call]);
     },
 
-    async getMatchFlag(subject) {
+    async getMatchFlag(match) {
       const cipher = await loadPairCipher(services);
-      return cipher?.deriveMatchFlag(subject) ?? null;
+      return cipher?.deriveMatchFlag(match) ?? null;
     },
   };
 }

@@ -1,5 +1,5 @@
+import type { PairDocument } from '../../contract/pair';
 import type { Backend } from '../services/Backend';
-import type { PairDocument } from '../services/SyncTransport';
 
 export interface PairConnection {
   pairId: string;

@@ -1,9 +1,8 @@
 import type { RecordVersion } from '../../src/domain/records';
-import { createAppStore } from '../../src/store/appStore';
-import { createSyncClient } from '../../src/sync/syncClient';
 import type { FakeServer } from '../fakes/fakeBackend';
 import { createFakeRandom } from '../fakes/fakeRandom';
 import { createFakeServices } from '../fakes/fakeServices';
+import { startSyncClient } from '../startSyncClient';
 import { createCrashingStorage } from './crashingStorage';
 
 export type SimulatedDevice = Awaited<ReturnType<typeof startSimulatedDevice>>;
@@ -19,12 +18,7 @@ export async function startSimulatedDevice(server: FakeServer, seed: string) {
 
   async function startProcess() {
     const storage = createCrashingStorage(services.storage, storedVersions);
-    const store = createAppStore({ ...services, storage });
-    const sync = createSyncClient({ ...services, storage }, store);
-    await store.openStore();
-    await store.records.loadAllRows();
-    const stopSync = await sync.startSync({ subscribe: services.clock.subscribeToChanges });
-    return { storage, store, sync, stopSync };
+    return { storage, ...(await startSyncClient({ ...services, storage })) };
   }
 
   const device = {
@@ -41,7 +35,7 @@ export async function startSimulatedDevice(server: FakeServer, seed: string) {
     async restartProcess() {
       device.process.storage.crashNow();
       device.process.stopSync();
-      Object.values(backend.transport.channels).forEach((channel) => channel.dropMessages());
+      backend.transport.dropMessages();
       device.process = await startProcess();
     },
   };

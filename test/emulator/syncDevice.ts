@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../../src/domain/durations';
-import { createAppStore } from '../../src/store/appStore';
 import { completeOnboarding } from '../../src/store/coupleActions';
 import { combineUnsubscribes } from '../../src/store/subscriptions';
 import type { PairingResult } from '../../src/sync/pairing/pairingAttempt';
-import { createSyncClient } from '../../src/sync/syncClient';
 import { waitForState } from '../../src/sync/waitForState';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeRandom } from '../fakes/fakeRandom';
 import { createFakeServices } from '../fakes/fakeServices';
+import { startSyncClient } from '../startSyncClient';
 import { closeEmulatorClients, createEmulatorClient } from './emulatorClient';
 
 const WAIT_TIMEOUT_MS = 10 * MINUTE_MS;
@@ -25,11 +24,8 @@ export async function startSyncDevice(backend = createEmulatorClient()) {
     random: createFakeRandom(randomUUID()),
     loadBackend: async () => backend,
   });
-  const store = createAppStore(services);
-  const sync = createSyncClient(services, store);
-  await store.openStore();
-  await store.records.loadAllRows();
-  stopFunctions.push(await sync.startSync({ subscribe: services.clock.subscribeToChanges }));
+  const { store, sync, stopSync } = await startSyncClient(services);
+  stopFunctions.push(stopSync);
   return { services, store, sync, backend };
 }
 

@@ -20,13 +20,16 @@ export function createFakeTransport(
   const replays = createEmitter<number>();
   const listenerErrors = createEmitter<ServerError>();
 
+  const channels = { requests, acknowledgements, snapshots };
+
   network.subscribeToOnline((value) => {
     isOnline = value;
-    [requests, acknowledgements, snapshots].forEach((channel) => channel.flushMessages());
+    Object.values(channels).forEach((channel) => channel.flushMessages());
   });
 
   const controls = {
-    channels: { requests, acknowledgements, snapshots },
+    channels,
+    dropMessages: () => Object.values(channels).forEach((channel) => channel.dropMessages()),
     /** Every envelope passed to `writeRecord`, refused ones included. */
     sentEnvelopes: [] as Envelope[],
     documentReadCount: 0,
@@ -75,7 +78,9 @@ export function createFakeTransport(
       }
 
       if (!database.isMember(getUid(), pairId)) {
-        deliver(() => observer.onError(new ServerError('permission-denied', 'uid is no member')));
+        deliver(() =>
+          observer.onError(new ServerError('permission-denied', 'uid is not a member')),
+        );
         return close;
       }
       sendSnapshot(database.listDocuments().filter(matchesQuery));

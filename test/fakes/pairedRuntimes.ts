@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import { createAppRuntime, type AppRuntime } from '../../src/runtime/appRuntime';
 import type { Services } from '../../src/services/Services';
 import { completeOnboarding } from '../../src/store/coupleActions';
+import { startRuntime } from '../startRuntime';
 import { createFakeServer, type FakeServer } from './fakeBackend';
 import { createFakeServices } from './fakeServices';
 
@@ -16,34 +16,26 @@ export interface DeviceOptions {
 
 export type FakeDevice = Awaited<ReturnType<typeof startDevice>>;
 
-const runningDevices: { runtime: AppRuntime }[] = [];
-
-afterEach(() => runningDevices.splice(0).forEach(({ runtime }) => runtime.stopRuntime()));
-
 /** Starts a runtime whose backend is `server`. It is stopped after the current test. */
 export async function startDevice(server: FakeServer, options: DeviceOptions = {}) {
   const { name = 'Mia', startDate = START_DATE } = options;
   const loadBackend = jest.fn(async () => backend);
   const services = createFakeServices({ loadBackend, ...options.services });
   const backend = server.createBackend(services.network);
-  const device = { services, backend, runtime: createAppRuntime(services) };
-  runningDevices.push(device);
-
-  await device.runtime.startRuntime();
+  const { runtime } = await startRuntime(services);
   if (startDate !== null) {
     const couple = { startDate, includesToday: false };
     const names = { ownName: name, partnerName: '' };
-    await completeOnboarding(device.runtime.store, couple, names, services.clock.getTimeZone());
+    await completeOnboarding(runtime.store, couple, names, services.clock.getTimeZone());
   }
-  return device;
+  return { services, backend, runtime };
 }
 
 /** Replaces `device.runtime` with a new one on the same storage, key store and session. */
 export async function restartDevice(device: FakeDevice) {
   device.runtime.stopRuntime();
-  Object.values(device.backend.transport.channels).forEach((channel) => channel.dropMessages());
-  device.runtime = createAppRuntime(device.services);
-  await device.runtime.startRuntime();
+  device.backend.transport.dropMessages();
+  device.runtime = (await startRuntime(device.services)).runtime;
   await waitUntilSynced(device);
 }
 

@@ -8,13 +8,13 @@ import type { ProgressListener } from './exportFormat';
 import { applyImport } from './importChanges';
 import { previewImport, type ImportPreview } from './importPreview';
 import { openExportFile, type ExportFile } from './openExportFile';
-import { writeExport } from './writeExport';
+import { writeExport, type ExportWarning } from './writeExport';
 
 export interface Backup {
   /** Writes an export and passes it to the share sheet. */
-  shareExport: (onProgress?: ProgressListener) => Promise<void>;
+  shareExport: (onProgress?: ProgressListener) => Promise<ExportWarning[]>;
   /**
-   * Checks the whole file and writes nothing. The result omits media that this device holds.
+   * Checks the whole file and writes nothing. The result omits media that this device can read.
    * Rejects with an `ImportError` that names the cause.
    */
   openFile: (pickedFile: PickedFile, onProgress: ProgressListener) => Promise<ExportFile>;
@@ -38,18 +38,20 @@ export function createBackup(
     async shareExport(onProgress = () => undefined) {
       await store.records.loadAllRows();
       const uri = files.getUri('temporary', `twoglow-${getLocalDate(time.getState().now)}.zip`);
-      await writeExport(context, uri, onProgress);
+      const warnings = await writeExport(context, uri, onProgress);
       // The file stays until the next launch, since on Android the receiving app may read it later.
       await shareSheet.shareFile(uri, 'application/zip');
+      return warnings;
     },
 
     async openFile({ uri, byteCount }, onProgress) {
       await store.records.loadAllRows();
       const readRange = (offset: number, length: number) =>
         files.readFileRange(uri, offset, length);
-      const { data, media } = await openExportFile({ byteCount, readRange }, onProgress);
       const keptIds = new Set(await keptFiles.listKeptIds());
-      return { data, media: media.filter(({ recordId }) => !keptIds.has(recordId)) };
+      const isMediaNeeded = async (id: string) =>
+        !keptIds.has(id) || (await keptFiles.readKeptFile(id)) === null;
+      return openExportFile({ byteCount, readRange }, { isMediaNeeded, onProgress });
     },
 
     previewImport: (file, exporter) => previewImport(context, file, exporter),

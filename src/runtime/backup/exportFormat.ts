@@ -1,12 +1,6 @@
 import { z } from 'zod';
 import { deviceIdSchema } from '../../domain/recordData';
-import {
-  countPayloadBytes,
-  COUPLE_RECORD_ID,
-  FINAL_UPDATED_AT,
-  MAX_PAYLOAD_BYTES,
-  recordVersionSchema,
-} from '../../domain/records';
+import { countPayloadBytes, MAX_PAYLOAD_BYTES, recordVersionSchema } from '../../domain/records';
 import { nameSchema } from '../../domain/text';
 
 const MEGABYTE = 1024 * 1024;
@@ -29,11 +23,7 @@ export const exportHeaderSchema = z.object({
 
 const exportedRecordSchema = recordVersionSchema
   .refine((record) => record.data !== null, { path: ['data'] })
-  .refine((record) => countPayloadBytes(record) <= MAX_PAYLOAD_BYTES, { path: ['data'] })
-  .refine((record) => record.updatedAt < FINAL_UPDATED_AT, { path: ['updatedAt'] })
-  .refine((record) => (record.type === 'couple') === (record.id === COUPLE_RECORD_ID), {
-    path: ['id'],
-  });
+  .refine((record) => countPayloadBytes(record) <= MAX_PAYLOAD_BYTES, { path: ['data'] });
 
 /** The content of `data.json`. */
 export const exportDataSchema = exportHeaderSchema.extend({
@@ -46,8 +36,9 @@ export const exportDataSchema = exportHeaderSchema.extend({
   records: z.array(exportedRecordSchema).superRefine((records, context) => {
     const ids = new Set<string>();
     records.forEach(({ id }, index) => {
-      if (ids.has(id))
+      if (ids.has(id)) {
         context.addIssue({ code: 'custom', message: 'id is not unique', path: [index, 'id'] });
+      }
       ids.add(id);
     });
   }),

@@ -58,13 +58,17 @@ function getDeviceIds(
   };
 }
 
-/** Whether importing would send the current partner a story that was shared with someone else. */
+/**
+ * Whether importing would send the partner a story that was shared with someone else. While
+ * unpaired, the last partner would receive it after "Same partner".
+ */
 export function involvesOtherPartner(
   store: AppStore,
   data: ExportData,
   exporter: Exporter,
 ): boolean {
-  if (!selectIsPaired(store) || !data.wasPaired) return false;
+  const hasPartner = selectIsPaired(store) || store.pairing.getState().partnerDeviceId !== null;
+  if (!hasPartner || !data.wasPaired) return false;
   const { partnerDeviceId } = getDeviceIds(data, exporter);
   return partnerDeviceId === null || !isPartnerDevice(store, partnerDeviceId);
 }
@@ -76,8 +80,9 @@ export async function adoptIdentity(
   exporter: Exporter,
 ): Promise<void> {
   const { ownDeviceIds, partnerDeviceId } = getDeviceIds(data, exporter);
-  if (data.wasPaired || exporter === 'partner')
+  if (data.wasPaired || exporter === 'partner') {
     await sync.pairing.markStoryAsPaired(partnerDeviceId);
+  }
 
   const newDeviceIds = ownDeviceIds.filter((id) => !isOwnDevice(store, id));
   await store.device.updateValue((device) => ({

@@ -20,7 +20,8 @@ const mediaName = Object.keys(entries).find((name) => name.startsWith('media/'))
 
 function openBytes(bytes) {
   const readRange = async (offset, byteCount) => bytes.slice(offset, offset + byteCount);
-  return openExportFile({ byteCount: bytes.length, readRange }, () => undefined);
+  const options = { isMediaNeeded: async () => true, onProgress: () => undefined };
+  return openExportFile({ byteCount: bytes.length, readRange }, options);
 }
 
 function renameEntries(getName) {

@@ -26,6 +26,12 @@ export interface ExportFile {
   media: ExportedMedia[];
 }
 
+interface OpenOptions {
+  /** The result lists only the media for which this resolves to true. */
+  isMediaNeeded: (recordId: string) => Promise<boolean>;
+  onProgress: ProgressListener;
+}
+
 function exceedsSize(entry: ZipEntry, maxByteCount: number): boolean {
   // Deflating incompressible content enlarges it slightly.
   return entry.byteCount > maxByteCount || entry.packedByteCount > 2 * maxByteCount;
@@ -52,7 +58,10 @@ function findDataEntry(entries: ZipEntry[]): ZipEntry {
   return dataEntry;
 }
 
-async function openArchive(source: ByteSource, onProgress: ProgressListener): Promise<ExportFile> {
+async function openArchive(
+  source: ByteSource,
+  { isMediaNeeded, onProgress }: OpenOptions,
+): Promise<ExportFile> {
   const entries = await listZipEntries(source);
   checkEntries(entries);
   const dataEntry = findDataEntry(entries);
@@ -67,21 +76,23 @@ async function openArchive(source: ByteSource, onProgress: ProgressListener): Pr
     return [{ recordId: record.id, readBytes: () => readZipEntry(source, entry) }];
   });
 
-  // Verifies each checksum now, so that a damaged file cannot fail an import halfway.
-  for (const [index, { readBytes }] of media.entries()) {
-    await readBytes();
+  const neededMedia = [];
+  for (const [index, item] of media.entries()) {
+    // Verifies the checksum now, so that a damaged file cannot fail an import halfway.
+    await item.readBytes();
+    if (await isMediaNeeded(item.recordId)) neededMedia.push(item);
     onProgress((index + 1) / media.length);
   }
-  return { data, media };
+  return { data, media: neededMedia };
 }
 
 /** Opens an exported ZIP or a bare `data.json`, or throws an `ImportError`. Writes nothing. */
 export async function openExportFile(
   source: ByteSource,
-  onProgress: ProgressListener,
+  options: OpenOptions,
 ): Promise<ExportFile> {
   const magic = String.fromCharCode(...(await source.readRange(0, ZIP_MAGIC.length)));
-  if (magic === ZIP_MAGIC) return openArchive(source, onProgress);
+  if (magic === ZIP_MAGIC) return openArchive(source, options);
 
   if (source.byteCount > MAX_DATA_BYTES) throw new ImportError('dataTooLarge');
   return { data: parseExportData(await source.readRange(0, source.byteCount)), media: [] };

@@ -69,3 +69,11 @@ it('accepts a story that was shared with the current partner', async () => {
 
   expect(involvesOtherPartner(first.runtime.store, data, 'self')).toBe(false);
 });
+
+it("detects another partner's story while unpaired", async () => {
+  const { first } = await createPairedRuntimes();
+
+  await first.runtime.sync.pairing.leavePair();
+
+  expect(involvesOtherPartner(first.runtime.store, readExportData(), 'self')).toBe(true);
+});

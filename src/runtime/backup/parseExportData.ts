@@ -32,7 +32,6 @@ export function parseExportData(bytes: Uint8Array): ExportData {
   if (recordCount > MAX_RECORD_COUNT) throw new ImportError('tooManyRecords');
 
   const result = exportDataSchema.safeParse(json);
-  if (!result.success)
-    throw new ImportError('invalidField', result.error.issues[0]?.path.join('.'));
-  return result.data;
+  if (result.success) return result.data;
+  throw new ImportError('invalidField', result.error.issues[0]?.path.join('.'));
 }

@@ -1,17 +1,24 @@
 import { getMediaFileName } from '../../domain/mediaFormats';
 import { isLiveRecord, type RecordVersion } from '../../domain/records';
 import type { AppStore } from '../../store/appStore';
+import { isOwnDevice } from '../../store/selectors';
 import { hasPartnerData } from '../../sync/membership';
 import type { BackupContext } from './BackupContext';
 import {
   DATA_FILE_NAME,
   EXPORT_FORMAT_NAME,
   EXPORT_FORMAT_VERSION,
+  MAX_DATA_BYTES,
+  MAX_RECORD_COUNT,
+  MAX_UNPACKED_BYTES,
   MEDIA_DIRECTORY,
   type ExportData,
   type ProgressListener,
 } from './exportFormat';
 import { createZipWriter } from './zipWriter';
+
+/** A defect of an export that is written nevertheless. Each has a message for the user. */
+export type ExportWarning = 'missingMedia' | 'exceedsImportLimits';
 
 /** A note or a snap that was not kept must expire, so an export holds no copy of it or of its key. */
 function isExportable(record: RecordVersion): boolean {
@@ -45,25 +52,33 @@ export async function writeExport(
   { services, store, keptFiles }: BackupContext,
   uri: string,
   onProgress: ProgressListener,
-): Promise<void> {
+): Promise<ExportWarning[]> {
   const data = buildExportData(store, services.clock.getNowMs());
-  const zip = await createZipWriter(services.files, uri);
-  await zip.addDeflatedEntry(
-    DATA_FILE_NAME,
-    new TextEncoder().encode(JSON.stringify(data, null, 2)),
-  );
-
+  const dataBytes = new TextEncoder().encode(JSON.stringify(data, null, 2));
   const keptIds = new Set(await keptFiles.listKeptIds());
-  const keptMedia = store.records
-    .listRecords('ephemeral')
-    .filter((media) => media.data.kept && keptIds.has(media.id));
+  const keptMedia = data.records
+    .filter((record) => isLiveRecord(record, 'ephemeral'))
+    // The sender of kept media has its record but no file.
+    .filter((media) => keptIds.has(media.id) || !isOwnDevice(store, media.data.from));
+  const warnings = new Set<ExportWarning>();
+
+  const zip = await createZipWriter(services.files, uri);
+  await zip.addDeflatedEntry(DATA_FILE_NAME, dataBytes);
   for (const [index, media] of keptMedia.entries()) {
     const bytes = await keptFiles.readKeptFile(media.id);
     const entryName = MEDIA_DIRECTORY + getMediaFileName(media.id, media.data.mimeType);
-    // One unreadable file must not prevent exporting the rest.
     if (bytes) await zip.addStoredEntry(entryName, bytes);
-    else services.logger.logError(`Kept file ${media.id} failed decryption`);
+    else warnings.add('missingMedia');
     onProgress((index + 1) / keptMedia.length);
   }
   await zip.closeArchive();
+
+  if (
+    data.records.length > MAX_RECORD_COUNT ||
+    dataBytes.length > MAX_DATA_BYTES ||
+    zip.countUnpackedBytes() > MAX_UNPACKED_BYTES
+  ) {
+    warnings.add('exceedsImportLimits');
+  }
+  return [...warnings];
 }

@@ -5,6 +5,7 @@ export interface ZipWriter {
   addDeflatedEntry: (name: string, bytes: Uint8Array) => Promise<void>;
   /** For content that is already compressed. */
   addStoredEntry: (name: string, bytes: Uint8Array) => Promise<void>;
+  countUnpackedBytes: () => number;
   closeArchive: () => Promise<void>;
 }
 
@@ -15,12 +16,14 @@ export async function createZipWriter(files: FileStore, uri: string): Promise<Zi
     if (error) throw error;
     chunks.push(chunk);
   });
+  let unpackedByteCount = 0;
 
   async function flushChunks(): Promise<void> {
     for (const chunk of chunks.splice(0)) await files.appendToFile(uri, chunk);
   }
 
   function addEntry(entry: ZipDeflate | ZipPassThrough, bytes: Uint8Array): Promise<void> {
+    unpackedByteCount += bytes.length;
     zip.add(entry);
     entry.push(bytes, true);
     return flushChunks();
@@ -30,6 +33,7 @@ export async function createZipWriter(files: FileStore, uri: string): Promise<Zi
   return {
     addDeflatedEntry: (name, bytes) => addEntry(new ZipDeflate(name), bytes),
     addStoredEntry: (name, bytes) => addEntry(new ZipPassThrough(name), bytes),
+    countUnpackedBytes: () => unpackedByteCount,
 
     closeArchive() {
       zip.end();

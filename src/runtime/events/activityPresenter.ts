@@ -9,7 +9,7 @@ import type { RuntimeCore } from '../runtimeCore';
 /** The minimum time between two notifications of one kind. Later events only raise the badge. */
 const NOTIFICATION_INTERVAL_MS = MINUTE_MS;
 
-/** In the foreground, the celebration is the only announcement of a match. */
+/** In the foreground, a match has a celebration instead of a banner. */
 const KINDS_WITHOUT_BANNER: readonly ActivityKind[] = ['moodMatch', 'cravingMatch'];
 
 export interface ActivityPresenter {

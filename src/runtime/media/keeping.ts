@@ -29,15 +29,16 @@ export async function keepContent(
 }
 
 /**
- * Completes interrupted keeps, and deletes files that have no record. It runs at launch only,
- * because an import saves its files before their records.
+ * Completes interrupted keeps and deletions. A file without a row stays: the row may be corrupt, and
+ * sync or an import can restore it.
  */
 export async function reconcileKeptFiles(context: MediaContext): Promise<void> {
   const { store, keptFiles } = context;
   for (const id of await keptFiles.listKeptIds()) {
     const media = store.records.getRecord('ephemeral', id);
-    if (!media) await keptFiles.deleteKeptFile(id);
-    else if (!media.data.kept) await completeKeep(context, media);
+    const hasTombstone = store.records.getRow(id)?.record.data === null;
+    if (hasTombstone) await keptFiles.deleteKeptFile(id);
+    else if (media && !media.data.kept) await completeKeep(context, media);
   }
 }
 

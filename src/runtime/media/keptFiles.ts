@@ -8,7 +8,7 @@ export interface KeptFiles {
   listKeptIds: () => Promise<string[]>;
   /** A crash leaves either the whole file or none. */
   saveKeptFile: (recordId: string, bytes: Uint8Array) => Promise<void>;
-  /** The file must exist. Resolves with `null` when it fails decryption. */
+  /** Resolves with `null` when the file or the key is missing or unreadable. */
   readKeptFile: (recordId: string) => Promise<Uint8Array | null>;
   deleteKeptFile: (recordId: string) => Promise<void>;
 }
@@ -16,8 +16,9 @@ export interface KeptFiles {
 export function createKeptFiles({
   files,
   keyStore,
+  logger,
   random,
-}: Pick<Services, 'files' | 'keyStore' | 'random'>): KeptFiles {
+}: Pick<Services, 'files' | 'keyStore' | 'logger' | 'random'>): KeptFiles {
   const runSerially = createSerialQueue();
 
   /** Runs serially, so that two first uses do not each create a key. */
@@ -43,10 +44,14 @@ export function createKeptFiles({
     },
 
     async readKeptFile(recordId) {
-      return decryptMedia(
-        await files.readFile(files.getUri('kept', recordId)),
-        await ensureDeviceKey(),
-      );
+      try {
+        const key = await keyStore.getSecret('deviceKey');
+        if (key === null) return null;
+        return await decryptMedia(await files.readFile(files.getUri('kept', recordId)), key);
+      } catch (error) {
+        logger.logError(`Failed to read kept file ${recordId}`, error);
+        return null;
+      }
     },
   };
 }

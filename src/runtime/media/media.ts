@@ -7,11 +7,12 @@ import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
 import type { SyncClient } from '../../sync/syncClient';
 import type { RuntimeCore } from '../runtimeCore';
 import { createContentLoader, type ContentLoader } from './contentLoader';
-import { keepContent, reconcileKeptFiles, startKeptFileDeletion } from './keeping';
+import { keepContent, startKeptFileDeletion } from './keeping';
 import type { KeptFiles } from './keptFiles';
 import type { MediaContent } from './MediaContent';
 import { createMediaDraft, type MediaDraft } from './mediaDraft';
 import { pickSnap } from './pickSnap';
+import { recoverMediaFiles } from './recoverMediaFiles';
 import { startMediaExpiry, startViewingPeriod } from './viewingPeriod';
 import { createVoiceComposer, type VoiceComposer } from './voiceComposer';
 import { createVoicePlayer, type VoicePlayer } from './voicePlayer';
@@ -32,7 +33,7 @@ export interface Media extends Pick<ContentLoader, 'loadContent'> {
   /** The first playback starts the viewing period. */
   toggleVoiceNote: (id: string) => void;
   toggleDraftPlayback: (draft: MediaDraft) => void;
-  /** Call it once all rows are loaded. */
+  /** Call it once all rows are loaded, and before sync removes expired ones. It never rejects. */
   startMedia: () => Promise<Unsubscribe>;
 }
 
@@ -60,12 +61,6 @@ export function createMedia(
   function releaseAllMedia(): void {
     loader.evictDownloads(() => true);
     player.stopPlayback();
-  }
-
-  async function recoverFromTermination(): Promise<void> {
-    services.photos.deleteCacheFiles();
-    services.audioRecorder.deleteCacheFiles();
-    await reconcileKeptFiles(context);
   }
 
   /** Playback takes over the audio session, so a recording in progress becomes a draft first. */
@@ -99,9 +94,7 @@ export function createMedia(
       player.togglePlayback({ id: DRAFT_SOURCE_ID, loadContent: () => Promise.resolve(content) }),
 
     async startMedia() {
-      await recoverFromTermination().catch((error: unknown) => {
-        services.logger.logError('Failed to recover the media files of the last process', error);
-      });
+      await recoverMediaFiles(context);
       return combineUnsubscribes([
         startMediaExpiry(context, time),
         startKeptFileDeletion(context),

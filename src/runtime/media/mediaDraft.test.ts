@@ -63,13 +63,21 @@ it('refuses to send more than MAX_BLOB_BYTES', async () => {
   expect(draft.getState().failure).toBe('tooLarge');
 });
 
-it('refuses to send offline, and queues nothing', async () => {
+it('refuses to send offline', async () => {
   const { mia, draft } = await pairWithDraft();
   await setOnline(mia, false);
 
   await draft.sendDraft();
 
   expect(draft.getState().failure).toBe('offline');
+});
+
+it('queues no record offline', async () => {
+  const { mia, draft } = await pairWithDraft();
+  await setOnline(mia, false);
+
+  await draft.sendDraft();
+
   expect(listMedia(mia)).toEqual([]);
 });
 

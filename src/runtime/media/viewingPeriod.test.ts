@@ -96,12 +96,19 @@ describe('an opened snap', () => {
 });
 
 describe('expiry', () => {
-  it('deletes the blob and both copies of its key', async () => {
-    const { server, mia, ren, advanceTime } = await pairWithOpenedSnap();
+  it('deletes the blob', async () => {
+    const { server, advanceTime } = await pairWithOpenedSnap();
 
     await advanceTime(MEDIA_VIEWING_PERIOD_MS);
 
     expect(server.blobStore.blobs.size).toBe(0);
+  });
+
+  it('erases both copies of the blob key', async () => {
+    const { mia, ren, advanceTime } = await pairWithOpenedSnap();
+
+    await advanceTime(MEDIA_VIEWING_PERIOD_MS);
+
     expect([mia, ren].flatMap(listMedia).map(({ data }) => data.blobKey)).toEqual(['', '']);
   });
 

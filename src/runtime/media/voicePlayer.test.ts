@@ -42,13 +42,21 @@ it('starts the viewing period once audio is output', async () => {
   expect(listMediaStates(mia)).toEqual(['opened']);
 });
 
-it('does not start the viewing period when decoding fails', async () => {
+it('reports a decoding failure as corrupt', async () => {
   const { ren, playback } = await pairWithPlayback();
 
   playback.reject(new Error('Unsupported format'));
   await waitUntilSynced(ren);
 
   expect(ren.runtime.media.player.getState().failure).toBe('corrupt');
+});
+
+it('does not start the viewing period when decoding fails', async () => {
+  const { ren, playback } = await pairWithPlayback();
+
+  playback.reject(new Error('Unsupported format'));
+  await waitUntilSynced(ren);
+
   expect(listMediaStates(ren)).toEqual(['sent']);
 });
 

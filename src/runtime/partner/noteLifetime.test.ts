@@ -142,3 +142,15 @@ describe('a note that was queued for 24 hours', () => {
     expect(mia.runtime.store.records.getRow(noteId)).toBeUndefined();
   });
 });
+
+it('deletes the document of a discarded note whose acknowledgement was lost', async () => {
+  const { server, mia, advanceTime } = await pairMiaAndRen();
+  mia.backend.transport.channels.acknowledgements.setPaused(true);
+  const noteId = await deliverNote(mia);
+  await advanceTime(NOTE_TTL_MS);
+
+  await mia.runtime.partner.discardNudges([noteId]);
+  await waitUntilSynced(mia);
+
+  expect(server.database.listDocuments().map(({ envelope }) => envelope.id)).not.toContain(noteId);
+});

@@ -21,7 +21,7 @@ export interface PartnerCommands {
   keepNote: (id: string) => Promise<void>;
   /** Sends nudges again that expired before they were uploaded. */
   resendNudges: (ids: readonly string[]) => Promise<void>;
-  /** Removes such nudges. The partner never had them, so they need no tombstone. */
+  /** Removes such nudges. */
   discardNudges: (ids: readonly string[]) => Promise<void>;
 }
 
@@ -59,6 +59,6 @@ export function createPartnerCommands(
     async resendNudges(ids) {
       await Promise.all(ids.map(resendNudge));
     },
-    discardNudges: (ids) => store.records.applyChanges(() => ({ removedIds: ids })),
+    discardNudges: sync.discardUnsentNotes,
   };
 }

@@ -1,4 +1,3 @@
-import { buildNoteData } from '../../../test/expiringRecords';
 import {
   createPairedRuntimes,
   pairDevices,
@@ -6,6 +5,7 @@ import {
   waitUntilSynced,
   type FakeDevice,
 } from '../../../test/fakes/pairedRuntimes';
+import { buildNoteData } from '../../../test/partnerBuilders';
 import { NOTE_TTL_MS } from '../../domain/expiry';
 import { MAX_RETRY_DELAY_MS } from '../backoff';
 

@@ -68,8 +68,9 @@ function sendCall(backend: Backend, { pairId, call }: QueuedCall): Promise<unkno
 async function dispatchCall(context: SyncContext, queuedCall: QueuedCall): Promise<void> {
   const { services, calls } = context;
   try {
-    if (!isCallObsolete(context, queuedCall))
+    if (!isCallObsolete(context, queuedCall)) {
       await sendCall(await requireBackend(services), queuedCall);
+    }
   } catch (error) {
     if (!(error instanceof ServerError && PERMANENT_ERROR_CODES.includes(error.code))) throw error;
     services.logger.logError(`The server refused the queued call ${queuedCall.call.name}`, error);

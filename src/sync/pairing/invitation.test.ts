@@ -29,6 +29,15 @@ describe('createInvitation', () => {
     expect(await joinPair(code)).toEqual({ ok: false, reason: 'codeNotFound' });
   });
 
+  it('ends the previous invitation once its claim is replaced, even if the upload fails', async () => {
+    const { creator } = await startInvitation();
+    creator.backend.transport.shouldRefuseWrite = () => true;
+
+    await creator.runtime.sync.pairing.createInvitation();
+
+    expect(creator.runtime.store.pairing.getState().status).toBe('none');
+  });
+
   it('stores the code and the key in the key store only', async () => {
     const { creator, code } = await startInvitation();
 

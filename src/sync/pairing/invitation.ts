@@ -3,6 +3,7 @@ import { COUPLE_RECORD_ID } from '../../domain/records';
 import type { Backend } from '../../services/Backend';
 import type { AppStore } from '../../store/appStore';
 import type { PairCipher } from '../encryption';
+import { leavePair } from '../membership';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../session/uploader';
 import type { SyncContext } from '../SyncContext';
 import { withTimeout } from '../withTimeout';
@@ -32,6 +33,8 @@ export function createInvitation(
     code,
     async requestAdmission(backend, cipher) {
       const { uid, inviteExpiresAt } = await backend.pairingApi.createPair(cipher.pairId);
+      // The new claim gives no access to an earlier invitation, so that one must not outlive it.
+      await leavePair(context);
       await uploadCoupleAndProfile(context.store, backend, cipher);
       return { pairId: cipher.pairId, uid, inviteExpiresAt };
     },

@@ -1,5 +1,6 @@
 import { buildPlanData } from '../../../test/builders';
-import type { FakeServer } from '../../../test/fakes/fakeBackend';
+import { exportBytes, importBytes } from '../../../test/exportFiles';
+import { createFakeServer, type FakeServer } from '../../../test/fakes/fakeBackend';
 import {
   createPairedRuntimes,
   pairDevices,
@@ -8,6 +9,7 @@ import {
   type FakeDevice,
 } from '../../../test/fakes/pairedRuntimes';
 import { createPlan, isPlanOwner } from '../../store/planActions';
+import { isOwnDevice } from '../../store/selectors';
 
 async function pairWithOnePlanEach() {
   const { server, first, second } = await createPairedRuntimes();
@@ -48,6 +50,20 @@ it("ignores its own profile among the partner's documents", async () => {
   await waitUntilSynced(first);
 
   expect(store.pairing.getState().partnerDeviceId).toBe(second.runtime.store.getDeviceId());
+});
+
+it("treats the user's earlier device as the partner's once the partner pairs from it", async () => {
+  const server = createFakeServer();
+  const earlierDevice = await startDevice(server);
+  const newDevice = await startDevice(server);
+  await importBytes(newDevice, await exportBytes(earlierDevice));
+  await earlierDevice.runtime.deleteAllData();
+
+  await pairDevices(newDevice, earlierDevice);
+
+  expect(isOwnDevice(newDevice.runtime.store, earlierDevice.runtime.store.getDeviceId())).toBe(
+    false,
+  );
 });
 
 it("makes a new device the owner of its user's plans only", async () => {

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { isLiveRecord, type Profile, type RecordVersion } from '../../domain/records';
 import type { AppStore } from '../../store/appStore';
 import { isOwnDevice, selectOwnProfile } from '../../store/selectors';
@@ -11,12 +12,20 @@ function getCreatorDeviceId(record: RecordVersion): string {
   return record.deviceId;
 }
 
-/** The partner's profile lists this user's earlier devices, whose records are this user's own. */
+/**
+ * The partner's profile lists this user's earlier devices, whose records are this user's own. An
+ * earlier device that the partner now uses no longer counts.
+ */
 function adoptFormerDeviceIds(store: AppStore, pairId: string, profile: Profile): Promise<void> {
   return store.device.updateValue((device) => {
+    if (!isMemberOf(store, pairId)) return device;
     const newIds = profile.data.formerPartnerDeviceIds.filter((id) => !isOwnDevice(store, id));
-    if (newIds.length === 0 || !isMemberOf(store, pairId)) return device;
-    return { ...device, formerDeviceIds: [...device.formerDeviceIds, ...newIds] };
+    const formerDeviceIds = [...device.formerDeviceIds, ...newIds].filter(
+      (id) => id !== profile.id,
+    );
+    return shallow(formerDeviceIds, device.formerDeviceIds)
+      ? device
+      : { ...device, formerDeviceIds };
   });
 }
 

@@ -67,7 +67,7 @@ export function holdPartnerCouple(
 /** Takes the held record when the joiner has no start date, or the same one. */
 export function adoptStartDateUnlessConflicting(context: SyncContext): Promise<void> {
   return context.runPairingChange(async () => {
-    if (selectConflictingStartDate(context.store) === null)
-      await chooseStartDate(context, 'partner');
+    if (selectConflictingStartDate(context.store) !== null) return;
+    await chooseStartDate(context, 'partner');
   });
 }

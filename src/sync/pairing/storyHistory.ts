@@ -7,8 +7,9 @@ import type { SyncContext } from '../SyncContext';
 async function removeStoryData(context: SyncContext): Promise<void> {
   const { services, store } = context;
   await leavePair(context);
-  await store.records.removeAllRows();
+  // The files go first, because nothing deletes a file whose row is missing.
   await services.files.emptyDirectory('kept');
+  await store.records.removeAllRows();
   await store.updateSettings({ partnerNickname: '' });
   await store.device.updateValue((device) => ({ ...device, formerDeviceIds: [] }));
 }

@@ -5,6 +5,7 @@ import {
   waitUntilSynced,
   type FakeDevice,
 } from '../../../test/fakes/pairedRuntimes';
+import { setOnline } from '../../../test/fakes/partnerDevices';
 import { DAY_MS, MINUTE_MS } from '../../domain/durations';
 import { MAX_RETRY_DELAY_MS } from '../backoff';
 
@@ -21,11 +22,6 @@ function countMoments({ runtime }: FakeDevice) {
   return runtime.store.records.listRecords('moment').length;
 }
 
-async function reconnectDevice(device: FakeDevice) {
-  device.services.network.setOnline(true);
-  await waitUntilSynced(device);
-}
-
 it('stores the documents that accompany an unreadable one', async () => {
   const { first, second } = await createPairedRuntimes();
   const { transport } = first.backend;
@@ -33,7 +29,7 @@ it('stores the documents that accompany an unreadable one', async () => {
   await transport.writeRecord({ ...transport.sentEnvelopes[0]!, id: createRecordId(1) });
   await saveMoments(first, 1);
 
-  await reconnectDevice(second);
+  await setOnline(second, true);
 
   expect(countMoments(second)).toBe(1);
 });
@@ -57,7 +53,7 @@ it('receives a document that committed late with an earlier syncedAt', async () 
   await saveMoments(first, 1);
   server.database.listDocuments().at(-1)!.syncedAt -= 4 * MINUTE_MS;
 
-  await reconnectDevice(second);
+  await setOnline(second, true);
 
   expect(countMoments(second)).toBe(1);
 });
@@ -71,12 +67,12 @@ it('reports progress while it stores a large snapshot', async () => {
     if (downloadProgress) storedCounts.add(downloadProgress.storedCount);
   });
 
-  await reconnectDevice(second);
+  await setOnline(second, true);
 
   expect([...storedCounts]).toEqual([50, 100]);
 });
 
-it.each(['uploaded', 'downloaded'])('does not read a bulk again that it %s', async (role) => {
+it.each(['uploaded', 'downloaded'])('does not reread 100 documents that it %s', async (role) => {
   const { first, second, advanceTime } = await createPairedRuntimes();
   await saveMoments(role === 'uploaded' ? second : first, 100);
   second.runtime.stopRuntime();

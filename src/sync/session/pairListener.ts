@@ -1,4 +1,4 @@
-import type { PairDocument } from '../../services/SyncTransport';
+import type { PairDocument } from '../../../contract/pair';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { endMembership, updateMembership } from '../membership';
 import { subscribeWithRetry } from '../subscribeWithRetry';

@@ -2,20 +2,9 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import execa from 'execa';
 import packageJson from '../../package.json';
-import { runExpo } from './expoCli';
-import { NATIVE_EXPORT_DIRECTORY, NATIVE_PROJECT_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { exportNativeBundles, runExpo } from './expoCli';
+import { NATIVE_PROJECT_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { runScript } from './runScript';
-
-function exportBundles(): Promise<void> {
-  const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
-  return runExpo(ROOT_DIRECTORY, [
-    'export',
-    ...['--platform', 'ios', '--platform', 'android'],
-    ...['--output-dir', NATIVE_EXPORT_DIRECTORY],
-    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
-    '--source-maps',
-  ]);
-}
 
 /** Uses a scratch project with the production config, because prebuild edits package.json. */
 function generateNativeProjects(): Promise<void> {
@@ -35,7 +24,7 @@ function generateNativeProjects(): Promise<void> {
 
 runScript(async (cliArguments) => {
   await generateNativeProjects();
-  await exportBundles();
+  await exportNativeBundles(['ios', 'android']);
   const { exitCode } = await execa('playwright', ['test', '--project=native', ...cliArguments], {
     preferLocal: true,
     stdio: 'inherit',

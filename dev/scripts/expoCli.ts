@@ -1,4 +1,7 @@
 import execa from 'execa';
+import { NATIVE_EXPORT_DIRECTORY, ROOT_DIRECTORY } from './paths';
+
+export const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
 
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
@@ -27,5 +30,16 @@ export function exportWebBuild(projectDirectory: string, outputDirectory: string
     'web',
     '--output-dir',
     outputDirectory,
+  ]);
+}
+
+/** Writes the production bundles. As in a release, source maps hold Hermes's debug information. */
+export function exportNativeBundles(platforms: ('ios' | 'android')[]): Promise<void> {
+  return runExpo(ROOT_DIRECTORY, [
+    'export',
+    ...platforms.flatMap((platform) => ['--platform', platform]),
+    ...['--output-dir', NATIVE_EXPORT_DIRECTORY],
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+    '--source-maps',
   ]);
 }

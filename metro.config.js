@@ -1,3 +1,7 @@
 const { createMetroConfig } = require('./config/metroConfig');
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+// A cached DOM component holds its absolute path, so two checkouts cannot share cache entries.
+config.cacheVersion = __dirname;
+
+module.exports = config;

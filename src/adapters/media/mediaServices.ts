@@ -8,16 +8,18 @@ import type { CacheFiles } from './CacheFiles';
 import { createPhotos } from './photos';
 
 /** Mono AAC, which both platforms play. The constructor takes the platform's options flattened. */
-const RECORDING_OPTIONS = {
-  extension: '.m4a',
-  sampleRate: 44_100,
-  numberOfChannels: 1,
-  bitRate: 48_000,
-  isMeteringEnabled: true,
-  ...(Platform.OS === 'ios'
-    ? { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH }
-    : { outputFormat: 'mpeg4', audioEncoder: 'aac' }),
-};
+function getRecordingOptions() {
+  return {
+    extension: '.m4a',
+    sampleRate: 44_100,
+    numberOfChannels: 1,
+    bitRate: 48_000,
+    isMeteringEnabled: true,
+    ...(Platform.OS === 'ios'
+      ? { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH }
+      : { outputFormat: 'mpeg4', audioEncoder: 'aac' }),
+  };
+}
 
 const cacheFiles: CacheFiles = {
   readFile: files.readFile,
@@ -34,7 +36,7 @@ export const mediaServices = {
   audioRecorder: createAudioRecorder({
     cacheFiles,
     mimeType: 'audio/mp4',
-    createRecorder: () => new AudioModule.AudioRecorder(RECORDING_OPTIONS),
+    createRecorder: () => new AudioModule.AudioRecorder(getRecordingOptions()),
   }),
   photos: createPhotos(cacheFiles),
 };

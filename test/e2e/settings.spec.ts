@@ -14,7 +14,7 @@ test('a new start date and "Count today too" change the counter', async ({ openD
   await expect(page.getByRole('button', { name: /^11 days together/ })).toBeVisible();
 });
 
-test('deleting all data leads through Onboarding to an empty story', async ({ openDevice }) => {
+test('the story is empty after deleting all data and onboarding again', async ({ openDevice }) => {
   const { page } = await openDevice({ data: 'story', startTime: DESIGN_TIME });
 
   await page.getByRole('button', { name: 'Settings' }).click();

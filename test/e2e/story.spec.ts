@@ -43,7 +43,9 @@ test('a failed save is shown and keeps the input for a retry', async ({ openDevi
   await expect(page.getByRole('button', { name: /^First snow/ })).toBeVisible();
 });
 
-test('a sheet with unsaved input asks before a drag closes it', async ({ openDevice }) => {
+test('a sheet with unsaved input requires confirmation after a closing drag', async ({
+  openDevice,
+}) => {
   const { page } = await openDevice({ data: 'couple', path: '/story' });
   const titleField = page.getByRole('textbox', { name: 'Title' });
   await page.getByRole('button', { name: 'Add a moment' }).click();

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('a free user previews a theme with their own counter and is led to Premium', async ({
+test('a free user previews a theme with their own counter and opens Premium', async ({
   openDevice,
 }) => {
   const { page } = await openDevice({ data: 'couple', path: '/themes' });

@@ -35,7 +35,7 @@ function DayCount({ daysAway, scale }: { daysAway: number; scale: number }) {
       <Text variant="numeral" size={(count < 1000 ? 72 : 48) * scale} maxScale={1}>
         {formatNumber(count)}
       </Text>
-      <Text variant="bodyStrong" maxScale={1.2}>
+      <Text variant="bodyStrong" size={16 * scale} maxScale={1.1}>
         {daysAway > 0 ? t('countdown.daysToGo', { count }) : t('countdown.daysAgo', { count })}
       </Text>
     </>
@@ -81,5 +81,5 @@ export function CountdownHero({ target, couple }: { target: CountdownTarget; cou
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xxs },
+  heading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
 });

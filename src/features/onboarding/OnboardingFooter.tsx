@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,7 +40,6 @@ function StartDateStatus({ control }: Pick<OnboardingFooterProps, 'control'>) {
 
 export function OnboardingFooter({ control, isSaving, onSubmit }: OnboardingFooterProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <>

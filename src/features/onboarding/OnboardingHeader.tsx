@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -8,7 +8,6 @@ import { spacing } from '../../theme/tokens';
 
 export function OnboardingHeader() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <View style={styles.header}>
       <Logo size={36} />

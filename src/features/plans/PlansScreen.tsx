@@ -1,10 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { groupPlans } from '../../domain/planGroups';
@@ -14,10 +12,10 @@ import { useIsPremium } from '../../hooks/usePremium';
 import { useStartOfToday } from '../../hooks/useTime';
 import { openPremium } from '../premium/openPremium';
 import { EmptyPlans } from './EmptyPlans';
-import { FeaturedPlanCard } from './FeaturedPlanCard';
 import { NewPlanSheet } from './form/NewPlanSheet';
 import { LockedPlans } from './LockedPlans';
 import { PlanList } from './PlanList';
+import { PlanListHeader } from './PlanListHeader';
 
 export function PlansScreen() {
   const { t } = useTranslation();
@@ -44,23 +42,6 @@ export function PlansScreen() {
       }
     />
   );
-  const listHeader = (
-    <>
-      {!isPremium && (
-        <Notice
-          icon={Sparkles}
-          tone="warning"
-          message={t('plans.expired.message')}
-          action={{ label: t('plans.expired.action'), onPress: openPremium }}
-        />
-      )}
-      {groups.featured ? (
-        <FeaturedPlanCard plan={groups.featured} />
-      ) : (
-        <EmptyPlans onAdd={addPlan} />
-      )}
-    </>
-  );
 
   return (
     <>
@@ -70,7 +51,12 @@ export function PlansScreen() {
         <Screen header={header} isScrollable={isEmpty}>
           {!isLoaded && plans.length === 0 && <LoadingIndicator />}
           {isEmpty && <EmptyPlans onAdd={addPlan} />}
-          {plans.length > 0 && <PlanList groups={groups} header={listHeader} />}
+          {plans.length > 0 && (
+            <PlanList
+              groups={groups}
+              header={<PlanListHeader featuredPlan={groups.featured} onAdd={addPlan} />}
+            />
+          )}
         </Screen>
       )}
       {newPlanKind && <NewPlanSheet kind={newPlanKind} onClose={() => setNewPlanKind(null)} />}

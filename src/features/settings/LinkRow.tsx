@@ -1,10 +1,9 @@
-import { useRouter, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 
 export function LinkRow({
   href,
   ...rowProps
 }: Pick<ListRowProps, 'icon' | 'label' | 'value'> & { href: Href }) {
-  const router = useRouter();
   return <ListRow onPress={() => router.navigate(href)} {...rowProps} />;
 }

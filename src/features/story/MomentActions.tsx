@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -10,7 +10,6 @@ import { DeleteMomentSheet } from './DeleteMomentSheet';
 
 export function MomentActions({ moment, onDeleted }: { moment: Moment; onDeleted: () => void }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   return (
     <ListGroup>

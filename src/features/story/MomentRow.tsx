@@ -31,7 +31,7 @@ export const MomentRow = memo(function MomentRow({
         aria-hidden
         style={[
           timelineStyles.marker,
-          { backgroundColor: colors.containerRaised, borderColor: colors.border },
+          { backgroundColor: colors.container, borderColor: colors.border },
         ]}
       >
         <Emoji emoji={emoji} size={22} />

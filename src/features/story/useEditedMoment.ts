@@ -1,11 +1,10 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { Moment } from '../../domain/records';
 import { useRecord } from '../../hooks/useAppStore';
 
 /** Tracks the moment in the edit sheet, which a tap or the route's `momentId` selects. */
 export function useEditedMoment() {
-  const router = useRouter();
   const { momentId } = useLocalSearchParams<{ momentId?: string }>();
   const linkedMoment = useRecord('moment', momentId);
   const [tappedMoment, setTappedMoment] = useState<Moment | null>(null);

@@ -2,17 +2,30 @@ import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 10;
 
-/** Drags a finger from the centre of `target` by `offset` points. */
-export async function swipeFrom(target: Locator, offset: { x: number; y: number }): Promise<void> {
+/** Starts a touch at the centre of `target`. The offsets of `moveTouch` are relative to that point. */
+export async function startTouch(target: Locator) {
   // A trial waits until `target` is stable and uncovered.
   await target.click({ trial: true });
-  const box = (await target.boundingBox())!;
+  const { x, y, width, height } = (await target.boundingBox())!;
   const session = await target.page().context().newCDPSession(target.page());
-  for (let step = 0; step <= STEP_COUNT; step += 1) {
-    const x = box.x + box.width / 2 + (offset.x * step) / STEP_COUNT;
-    const y = box.y + box.height / 2 + (offset.y * step) / STEP_COUNT;
-    const type = step === 0 ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+
+  function dispatchTouch(type: 'touchStart' | 'touchMove', offsetX: number, offsetY: number) {
+    const touchPoints = [{ x: x + width / 2 + offsetX, y: y + height / 2 + offsetY }];
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await dispatchTouch('touchStart', 0, 0);
+  return {
+    moveTouch: (offsetX: number, offsetY = 0) => dispatchTouch('touchMove', offsetX, offsetY),
+    endTouch: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  };
+}
+
+/** Swipes from the centre of `target` by `offset` points. */
+export async function swipeFrom(target: Locator, offset: { x: number; y: number }): Promise<void> {
+  const { moveTouch, endTouch } = await startTouch(target);
+  for (let step = 1; step <= STEP_COUNT; step += 1) {
+    await moveTouch((offset.x * step) / STEP_COUNT, (offset.y * step) / STEP_COUNT);
+  }
+  await endTouch();
 }

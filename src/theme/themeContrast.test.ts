@@ -1,4 +1,4 @@
-import { SCENE_BY_DECORATION_ID } from './art/sceneRegistry';
+import { getScene } from './art/sceneRegistry';
 import { parseChannels } from './color';
 import { resolveTheme } from './resolveTheme';
 import { THEMES } from './themes';
@@ -52,7 +52,7 @@ describe.each(THEMES.map(resolveTheme))('$name', ({ colors, decorationId }) => {
   });
 
   it('has a readable counter against the sky', () => {
-    const [skyColor] = SCENE_BY_DECORATION_ID[decorationId].skyColors;
+    const [skyColor] = getScene(decorationId).skyColors;
 
     expect(listLowContrastPairs([colors.foreground, colors.mutedForeground], [skyColor])).toEqual(
       [],

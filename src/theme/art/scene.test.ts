@@ -3,7 +3,7 @@ import { listCelebrationConfetti, listFloatingHearts, listParticles } from './pa
 import { drawRing } from './ring';
 import { drawScene } from './scene';
 import { SCENE_BOUNDS } from './sceneLayout';
-import { SCENE_BY_DECORATION_ID } from './sceneRegistry';
+import { getScene } from './sceneRegistry';
 import { serializeSvg } from './serializeSvg';
 import { isGroup, type Shape } from './shapes';
 import { drawSprites } from './sprites';
@@ -40,7 +40,9 @@ function drawAllArt(theme: Theme): Shape[] {
 }
 
 it('has a separate scene for each theme', () => {
-  expect(new Set(Object.values(SCENE_BY_DECORATION_ID)).size).toBe(THEMES.length);
+  const scenes = THEMES.map(({ decorationId }) => getScene(decorationId));
+
+  expect(new Set(scenes).size).toBe(THEMES.length);
 });
 
 describe.each(THEMES)('$name', (theme) => {

@@ -3,7 +3,7 @@ import type { Theme } from '../themeTypes';
 import { traceRect } from './paths';
 import type { SceneDefinition } from './SceneDefinition';
 import { SCENE_BOTTOM_Y, SCENE_BOUNDS, SCENE_WIDTH } from './sceneLayout';
-import { SCENE_BY_DECORATION_ID } from './sceneRegistry';
+import { getScene } from './sceneRegistry';
 import { fillPath, type GradientStop, type Shape } from './shapes';
 
 const HORIZON_Y = 415;
@@ -53,6 +53,6 @@ function drawBottomFade(color: string): Shape {
 
 /** Draws the theme's sky, landscape and decoration. Shapes overflow `SCENE_BOUNDS`, so clip them. */
 export function drawScene(theme: Theme): Shape[] {
-  const { skyColors, drawLandscape } = SCENE_BY_DECORATION_ID[theme.decorationId];
+  const { skyColors, drawLandscape } = getScene(theme.decorationId);
   return [drawSky(theme, skyColors), ...drawLandscape(), drawBottomFade(theme.colors.background)];
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { DaysAwayCount } from '../../components/DaysAwayCount';
 import { FeaturedCard } from '../../components/FeaturedCard';
-import { Text } from '../../components/Text';
 import { countDaysAway } from '../../domain/calendarDate';
 import type { AnniversaryTarget } from '../../domain/countdownTargets';
 import { useFormatter } from '../../hooks/useLocale';
@@ -19,7 +18,7 @@ interface AnniversaryCardProps {
 
 export function AnniversaryCard({ target, isFeatured, onPress }: AnniversaryCardProps) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatDate } = useFormatter();
   const daysAway = countDaysAway(target.date, useStartOfToday());
   const label = t('home.nextAnniversary');
   const title = getTargetTitle(target, t);
@@ -34,20 +33,7 @@ export function AnniversaryCard({ target, isFeatured, onPress }: AnniversaryCard
       style={cardStyles.wideCard}
     >
       <CardHeading label={label} title={title} details={details} />
-      {daysAway === 0 ? (
-        <Text variant="subheading" tone="accent">
-          {t('targets.today')}
-        </Text>
-      ) : (
-        <View>
-          <Text variant="numeral" size={36} tone="accent" align="right">
-            {formatNumber(daysAway)}
-          </Text>
-          <Text variant="caption" tone="muted" align="right">
-            {t('targets.dayUnit', { count: daysAway })}
-          </Text>
-        </View>
-      )}
+      <DaysAwayCount daysAway={daysAway} size={36} />
     </Container>
   );
 }

@@ -26,7 +26,8 @@ export function PlanTile({ target }: { target: PlanTarget }) {
   const localTime = getPlanTime(target.plan, startOfToday);
   const remoteTime = getRemoteTime(localTime, tz);
 
-  const day = formatDate(target.date, daysAway > MAX_WEEKDAY_DAYS_AWAY ? 'dayMonth' : 'weekday');
+  const showsWeekday = daysAway <= MAX_WEEKDAY_DAYS_AWAY;
+  const day = formatDate(target.date, showsWeekday ? 'weekday' : 'dayMonth');
   const times = [t('home.localTime', { day, time: formatTime(localTime) })];
   if (remoteTime) {
     times.push(
@@ -67,7 +68,7 @@ export function PlanTile({ target }: { target: PlanTarget }) {
           {title}
         </Text>
         <Text variant="caption" tone="muted">
-          {times.join(' · ')}
+          {times.join(showsWeekday ? ' · ' : '\n')}
         </Text>
       </View>
     </Card>

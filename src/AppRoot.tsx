@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
+import { memo } from 'react';
 import { AppProviders } from './features/startup/AppProviders';
 import type { AppRuntime } from './runtime/appRuntime';
 import { motion } from './theme/tokens';
@@ -10,10 +11,11 @@ SplashScreen.setOptions({ duration: motion.fastMs, fade: true });
 
 const routes = require.context('./app');
 
-export function AppRoot({ runtime }: { runtime: AppRuntime }) {
+/** Memoized, because `ExpoRoot` remounts every screen when it renders again. */
+export const AppRoot = memo(function AppRoot({ runtime }: { runtime: AppRuntime }) {
   return (
     <AppProviders runtime={runtime}>
       <ExpoRoot context={routes} />
     </AppProviders>
   );
-}
+});

@@ -5,6 +5,7 @@ import { createDevRuntime } from '../devRuntime';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 import { createBrowserServices } from './browserServices';
 import { getDeviceInsets } from './deviceInsets';
+import { addSansSerifFallback } from './fontFallback';
 import { withMacrotaskYield } from './macrotaskStorage';
 import { createBrowserNotifications } from './notifications';
 import { connectToPreviewPage } from './previewConnection';
@@ -28,4 +29,5 @@ window.twoglow = {
 };
 if (window.parent !== window) connectToPreviewPage(window.twoglow);
 
+addSansSerifFallback();
 registerRootComponent(() => <DevApp {...devRuntime} insets={insets} />);

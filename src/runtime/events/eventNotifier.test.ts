@@ -13,7 +13,7 @@ function getBanner({ runtime }: FakeDevice) {
 }
 
 function getUnreadCount({ runtime }: FakeDevice) {
-  return countUnreadEvents(runtime.notifier.log.getState());
+  return countUnreadEvents(runtime.store.eventLog.getState());
 }
 
 describe('the banner', () => {
@@ -147,6 +147,6 @@ describe('the log', () => {
     await mia.runtime.sync.pairing.leavePair();
     await waitUntilSynced(ren);
 
-    expect(ren.runtime.notifier.log.getState()).toEqual(EMPTY_EVENT_LOG);
+    expect(ren.runtime.store.eventLog.getState()).toEqual(EMPTY_EVENT_LOG);
   });
 });

@@ -1,6 +1,4 @@
 import {
-  EMPTY_EVENT_LOG,
-  eventLogSchema,
   isEventHandled,
   logEvent,
   summarizeActivities,
@@ -9,7 +7,6 @@ import {
 } from '../../domain/eventLog';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Observable } from '../../store/Observable';
-import { createPersistedValue } from '../../store/persistedValue';
 import { selectIsPaired } from '../../store/selectors';
 import { createSerialQueue } from '../../store/serialQueue';
 import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
@@ -40,11 +37,7 @@ export function createEventNotifier(core: RuntimeCore, sync: SyncClient): EventN
   const inbox = createEventInbox(services, sync.status);
   const { banner, dismissBanner, presentSummaries } = createActivityPresenter(core);
   const runSerially = createSerialQueue();
-  const log = createPersistedValue(services, {
-    key: 'eventLog',
-    schema: eventLogSchema,
-    defaultValue: EMPTY_EVENT_LOG,
-  });
+  const log = store.eventLog;
   const celebrations = createCelebrationQueue(services, log);
 
   /** An event whose record has not arrived is skipped, and checked again after the next change. */

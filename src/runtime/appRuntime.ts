@@ -2,29 +2,13 @@ import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { memoizeAsync } from '../store/memoizeAsync';
 import { combineUnsubscribes } from '../store/subscriptions';
-import { createSyncClient, type SyncClient } from '../sync/syncClient';
 import { startBackgroundRegistration } from './backgroundRefresh';
-import { createBackup, type Backup } from './backup/backup';
-import { createEventNotifier, type EventNotifier } from './events/eventNotifier';
-import { createKeptFiles } from './media/keptFiles';
-import { createMedia, type Media } from './media/media';
 import { startMatchDetection } from './partner/matchDetection';
-import { createPartnerCommands, type PartnerCommands } from './partner/partnerCommands';
-import { createPremium, type Premium } from './premium/premium';
 import { startProfileTimeZoneUpdates } from './profileTimeZone';
-import { createReminders, type Reminders } from './reminders/reminders';
 import { createRuntimeCore, type RuntimeCore } from './runtimeCore';
-import { createWidgetUpdater, type WidgetUpdater } from './widgets/widgetUpdater';
+import { createRuntimeModules, type RuntimeModules } from './runtimeModules';
 
-export interface AppRuntime extends RuntimeCore {
-  sync: SyncClient;
-  premium: Premium;
-  reminders: Reminders;
-  partner: PartnerCommands;
-  notifier: EventNotifier;
-  widgets: WidgetUpdater;
-  media: Media;
-  backup: Backup;
+export interface AppRuntime extends RuntimeCore, RuntimeModules {
   /** Opens the store, loads every row and starts the subscribers, once. */
   startRuntime: () => Promise<void>;
   stopRuntime: () => void;
@@ -36,24 +20,17 @@ export interface AppRuntime extends RuntimeCore {
 export function createAppRuntime(services: Services): AppRuntime {
   const core = createRuntimeCore(services);
   const { store, time } = core;
-  const sync = createSyncClient(services, store);
-  const premium = createPremium(core, sync.status);
-  const reminders = createReminders(core);
-  const partner = createPartnerCommands(core, sync);
-  const notifier = createEventNotifier(core, sync);
-  const widgets = createWidgetUpdater(core);
-  const keptFiles = createKeptFiles(services);
-  const media = createMedia(core, sync, keptFiles);
-  const backup = createBackup(core, sync, keptFiles);
+  const modules = createRuntimeModules(core);
   const unsubscribes: Unsubscribe[] = [];
 
   const startRuntime = memoizeAsync(async () => {
     await store.openStore();
     await store.records.loadAllRows();
-    await services.files.emptyDirectory('temporary');
+    const { sync, media, premium, reminders, notifier, widgets } = modules;
     unsubscribes.push(
-      await sync.startSync(time),
+      // Media starts first, or sync's expiry sweep would remove the row of an interrupted keep.
       await media.startMedia(),
+      await sync.startSync(time),
       time.startTicking(),
       startProfileTimeZoneUpdates(core),
       premium.startPremium(),
@@ -66,6 +43,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   });
 
   async function deleteAllData(): Promise<void> {
+    const { sync, notifier, reminders, widgets } = modules;
     await sync.pairing.eraseStory();
     await services.keyStore.deleteSecret('deviceKey');
     await services.files.emptyDirectory('temporary');
@@ -75,18 +53,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     await widgets.refreshWidgets();
   }
 
-  return {
-    ...core,
-    sync,
-    premium,
-    reminders,
-    partner,
-    notifier,
-    widgets,
-    media,
-    backup,
-    startRuntime,
-    stopRuntime: combineUnsubscribes(unsubscribes),
-    deleteAllData,
-  };
+  const stopRuntime = combineUnsubscribes(unsubscribes);
+  // Spreading `modules` would call its getters.
+  return Object.assign(modules, core, { startRuntime, stopRuntime, deleteAllData });
 }

@@ -1,9 +1,11 @@
 import type { PremiumGrants } from '../domain/entitlement';
+import type { EventLog } from '../domain/eventLog';
 import { COUPLE_RECORD_ID } from '../domain/records';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { createId } from './createId';
 import { deviceStateDefinition, type DeviceState } from './deviceState';
+import { eventLogDefinition } from './eventLog';
 import { ensureFormatVersion } from './formatVersion';
 import { memoizeAsync } from './memoizeAsync';
 import { pairingStateDefinition, type PairingState } from './pairingState';
@@ -23,6 +25,8 @@ export interface AppStore extends RecordActions {
   device: PersistedValue<DeviceState>;
   pairing: PersistedValue<PairingState>;
   premium: PersistedValue<PremiumGrants>;
+  /** The event notifier loads and writes it. `openStore` and `subscribe` do not include it. */
+  eventLog: PersistedValue<EventLog>;
   /** Loads what the first frame needs: the persisted values, the couple and the two profiles. */
   openStore: () => Promise<void>;
   getDeviceId: () => string;
@@ -62,6 +66,7 @@ export function createAppStore(services: StoreServices): AppStore {
     device,
     pairing,
     premium,
+    eventLog: createPersistedValue(services, eventLogDefinition),
     openStore,
     getDeviceId,
     updateSettings: (fields) => settings.updateValue((state) => ({ ...state, ...fields })),

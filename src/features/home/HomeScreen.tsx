@@ -1,8 +1,8 @@
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import type { CounterUnit } from '../../domain/counter';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import { selectCouple } from '../../store/selectors';
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { CounterRing } from './CounterRing';
 import { HomeCards } from './HomeCards';
 import { HomeHeader } from './HomeHeader';
@@ -27,9 +27,7 @@ export function HomeScreen() {
       header={<HomeHeader />}
       sceneContent={
         <>
-          <AfterFirstFrame>
-            <TargetEffects />
-          </AfterFirstFrame>
+          <AfterFirstFrame render={() => <TargetEffects />} />
           <CounterRing couple={couple} onUnitChange={saveCounterUnit} />
         </>
       }

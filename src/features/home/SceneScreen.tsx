@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { FooterFade } from '../../components/FooterFade';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,7 +10,6 @@ import { listParticles } from '../../theme/art/particles';
 import { HEADER_BOTTOM_Y, LANDSCAPE_BOTTOM_Y } from '../../theme/art/sceneLayout';
 import { applyAlpha } from '../../theme/color';
 import { spacing } from '../../theme/tokens';
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { SceneBackdrop } from './SceneBackdrop';
 import { SceneSprites } from './SceneSprites';
 import { useSceneScale } from './useSceneScale';
@@ -38,13 +38,11 @@ export function SceneScreen({ header, sceneContent, footer, children }: SceneScr
         <View style={styles.header}>{header}</View>
         <View style={{ height: (LANDSCAPE_BOTTOM_Y - HEADER_BOTTOM_Y) * scale }}>
           <SceneBackdrop />
-          <AfterFirstFrame>
-            <SceneSprites listSprites={listParticles} />
-          </AfterFirstFrame>
+          <AfterFirstFrame render={() => <SceneSprites listSprites={listParticles} />} />
           {sceneContent}
         </View>
         <View style={styles.content}>
-          <AfterFirstFrame>{children}</AfterFirstFrame>
+          <AfterFirstFrame render={() => children} />
         </View>
       </ScrollView>
       <LinearGradient

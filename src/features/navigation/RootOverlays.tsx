@@ -1,3 +1,4 @@
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { PairingOverlay } from '../pairing/PairingOverlay';
 import { PartnerOverlays } from '../partner/PartnerOverlays';
 import { NotificationTapHandler } from '../reminders/NotificationTapHandler';
@@ -7,8 +8,14 @@ export function RootOverlays() {
   return (
     <>
       <NotificationTapHandler />
-      <PairingOverlay />
-      <PartnerOverlays />
+      <AfterFirstFrame
+        render={() => (
+          <>
+            <PairingOverlay />
+            <PartnerOverlays />
+          </>
+        )}
+      />
     </>
   );
 }

@@ -17,11 +17,11 @@ function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
 }
 
-/** Renders `children` once the store is open, inside every context that a screen needs. */
+/** Renders `children` once the store and fonts are loaded, inside every context that a screen needs. */
 export function AppProviders({ runtime, children }: PropsWithChildren<{ runtime: AppRuntime }>) {
   const [queryClient] = useState(createQueryClient);
-  const { state, retryStartup } = useStartup(runtime);
-  if (state.status === 'opening') return null;
+  const { state, retryStartup } = useStartup(runtime, queryClient);
+  if (state.status === 'loading') return null;
 
   const content =
     state.status === 'failed' ? (

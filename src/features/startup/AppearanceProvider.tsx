@@ -12,7 +12,6 @@ import { DisplayOverridesContext } from '../../context/DisplayOverridesContext';
 import { TypographyContext } from '../../context/TypographyContext';
 import { useSetting } from '../../hooks/useAppStore';
 import { useIsPremium } from '../../hooks/usePremium';
-import { SYSTEM_FONTS } from '../../theme/fonts';
 import { getActiveTheme } from '../../theme/themes';
 import { MAX_TEXT_SCALE } from '../../theme/typography';
 import { InsetsOverride } from './InsetsOverride';
@@ -24,20 +23,20 @@ const EMPTY_METRICS: Metrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-/** Provides the theme, fonts, text scale and insets. `children` render while the fonts load. */
+/** Provides the theme, fonts, text scale and insets. */
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const theme = getActiveTheme(useSetting('themeId'), useIsPremium());
   const fonts = useLoadedFonts();
   const { fontScale } = useWindowDimensions();
   const { textScale = fontScale } = useContext(DisplayOverridesContext);
   const typography = useMemo(
-    () => ({ fonts: fonts ?? SYSTEM_FONTS, textScale: Math.min(textScale, MAX_TEXT_SCALE) }),
+    () => ({ fonts, textScale: Math.min(textScale, MAX_TEXT_SCALE) }),
     [fonts, textScale],
   );
 
   useEffect(() => {
-    if (fonts) SplashScreen.hide();
-  }, [fonts]);
+    SplashScreen.hide();
+  }, []);
 
   return (
     <SafeAreaProvider

@@ -6,8 +6,9 @@ import { Fraunces_600SemiBold_Italic } from '@expo-google-fonts/fraunces/600Semi
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { loadAsync, type FontSource } from 'expo-font';
+import type { Language } from '../../domain/languages';
 import { useLanguage } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Logger } from '../../services/Logger';
@@ -37,16 +38,23 @@ async function loadFonts(fonts: FontSet, logger: Logger): Promise<FontSet> {
   }
 }
 
-/** Loads the active language's fonts and no others. Returns `undefined` until the first load ends. */
-export function useLoadedFonts(): FontSet | undefined {
-  const { logger } = useRuntime().services;
-  const fonts = getFontSet(useLanguage());
-  const { data } = useQuery({
+/** Loads the fonts of `language` and no others. */
+export function getFontsQuery(language: Language, logger: Logger) {
+  const fonts = getFontSet(language);
+  return queryOptions({
     queryKey: ['fonts', fonts],
     queryFn: () => loadFonts(fonts, logger),
-    placeholderData: (previousFonts) => previousFonts,
     staleTime: Infinity,
     gcTime: Infinity,
+  });
+}
+
+/** After a change of language, returns the previous fonts until the new ones are loaded. */
+export function useLoadedFonts(): FontSet {
+  const { logger } = useRuntime().services;
+  const { data = SYSTEM_FONTS } = useQuery({
+    ...getFontsQuery(useLanguage(), logger),
+    placeholderData: keepPreviousData,
   });
   return data;
 }

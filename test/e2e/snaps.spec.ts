@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '../../src/domain/durations';
 import { closeAdminDatabases, readPairTree } from '../emulator/adminDatabase';
+import { getButton } from './support/controls';
 import type { Device } from './support/device';
 import { purchasePremium } from './support/deviceSetup';
 import { expect, test } from './support/fixtures';
+import { startTouch } from './support/gestures';
 import {
   answerFileChooser,
   choosePhoto,
@@ -10,9 +12,8 @@ import {
   listMediaFiles,
   openNewSnap,
   sendSnap,
-  startTouch,
 } from './support/mediaScreens';
-import { getBubble, getButton } from './support/partnerScreens';
+import { getBubble } from './support/partnerScreens';
 import {
   createJpeg,
   createTaggedJpeg,

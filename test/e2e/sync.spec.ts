@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 import { SECOND_MS } from '../../src/domain/durations';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { tapButton } from './support/pairingScreens';
 
 const OFFLINE_BANNER = 'Offline – will send later';
 
 async function addMoment(page: Page) {
-  await tapButton(page, 'Add a moment');
+  await getButton(page, 'Add a moment').tap();
   await page.getByRole('textbox', { name: 'Title' }).fill('First snow');
-  await tapButton(page, 'Add to Our Story');
+  await getButton(page, 'Add to Our Story').tap();
 }
 
 function getMoment(page: Page) {

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import { SECOND_MS } from '../../src/domain/durations';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { listMediaFiles, startTouch, startVoiceNote } from './support/mediaScreens';
-import { getBubble, getButton } from './support/partnerScreens';
+import { startTouch } from './support/gestures';
+import { listMediaFiles, startVoiceNote } from './support/mediaScreens';
+import { getBubble } from './support/partnerScreens';
 
 const FREE = { path: '/partner' };
 const PREMIUM = { path: '/partner', isPremium: true };

@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { MINUTE_MS } from '../../src/domain/durations';
+import { getButton } from '../e2e/support/controls';
 import {
   choosePhoto,
   getSnapImage,
@@ -7,7 +8,7 @@ import {
   sendSnap,
   startVoiceNote,
 } from '../e2e/support/mediaScreens';
-import { getBubble, getButton } from '../e2e/support/partnerScreens';
+import { getBubble } from '../e2e/support/partnerScreens';
 import { createJpeg } from '../e2e/support/photoFiles';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';

@@ -1,11 +1,6 @@
 import { DAY_MS } from '../../src/domain/durations';
-import {
-  expectHeading,
-  readInvitationCode,
-  submitCode,
-  tapButton,
-  UNKNOWN_CODE,
-} from '../e2e/support/pairingScreens';
+import { expectHeading, getButton } from '../e2e/support/controls';
+import { readInvitationCode, submitCode, UNKNOWN_CODE } from '../e2e/support/pairingScreens';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 
@@ -19,7 +14,7 @@ test('invitation', async ({ openDevice }) => {
   await captureScreen(device, 'tab-solo');
 
   await device.updateDevSettings({ isOffline: true });
-  await tapButton(page, 'Create code');
+  await getButton(page, 'Create code').tap();
   await expectHeading(page, 'No code just yet');
   await captureScreen(device, 'invite-offline');
 
@@ -28,24 +23,24 @@ test('invitation', async ({ openDevice }) => {
     await captureScreen(device, 'invite-creating');
     await route.continue();
   });
-  await tapButton(page, 'Try again');
+  await getButton(page, 'Try again').tap();
   await readInvitationCode(device);
   await captureScreen(device, 'invite-waiting');
 
-  await tapButton(page, 'Close');
+  await getButton(page, 'Close').tap();
   await expectHeading(page, 'Almost together');
   await captureScreen(device, 'tab-waiting');
 
-  await tapButton(page, 'Show my code');
+  await getButton(page, 'Show my code').tap();
   await device.advanceClock(DAY_MS);
   await expectHeading(page, 'This code has expired');
   await captureScreen(device, 'invite-expired');
 
   await device.advanceClock(-DAY_MS);
-  await tapButton(page, 'Cancel invite');
+  await getButton(page, 'Cancel invite').tap();
   await captureScreen(device, 'invite-cancel');
 
-  await tapButton(page, 'Cancel invitation');
+  await getButton(page, 'Cancel invitation').tap();
   await expectHeading(page, 'Invitation cancelled');
   await captureScreen(device, 'invite-cancelled');
 });
@@ -59,9 +54,18 @@ test('join', async ({ openDevice }) => {
   await expectHeading(device.page, 'You’re invited');
   await captureScreen(device, 'join-link');
 
-  await tapButton(device.page, 'Join');
+  await getButton(device.page, 'Join').tap();
   await expect(device.page.getByText(/^Code not found/)).toBeVisible();
   await captureScreen(device, 'join-not-found');
+
+  // The dev entry always has a backend.
+  await device.page.evaluate(() => {
+    window.twoglow.runtime.services.loadBackend = null;
+  });
+  await getButton(device.page, 'Close').tap();
+  await getButton(device.page, 'I have a code from my partner').tap();
+  await expectHeading(device.page, 'Pairing is unavailable');
+  await captureScreen(device, 'unavailable');
 });
 
 test('from pairing to pairing again', async ({ openDevice }) => {
@@ -84,33 +88,33 @@ test('from pairing to pairing again', async ({ openDevice }) => {
   await expect(ren.page.getByRole('dialog', { name: 'Which day is yours?' })).toBeVisible();
   await captureScreen(ren, 'start-date-sheet');
 
-  await tapButton(ren.page, 'Use this date');
+  await getButton(ren.page, 'Use this date').tap();
   await expect(ren.page.getByRole('dialog', { name: 'You’re paired' })).toBeVisible();
   await captureScreen(ren, 'notice-paired');
 
-  await tapButton(mia.page, 'Say hello');
+  await getButton(mia.page, 'Say hello').tap();
   await mia.openLink(`twoglow://pair#${UNKNOWN_CODE}`);
   await expectHeading(mia.page, 'Already paired');
   await captureScreen(mia, 'already-paired');
-  await tapButton(mia.page, 'Back');
+  await getButton(mia.page, 'Back').tap();
 
-  await tapButton(ren.page, 'Continue');
-  await tapButton(ren.page, 'Unpair');
+  await getButton(ren.page, 'Continue').tap();
+  await getButton(ren.page, 'Unpair').tap();
   await expect(ren.page.getByRole('dialog', { name: 'Unpair your phones?' })).toBeVisible();
   await captureScreen(ren, 'unpair');
 
-  await tapButton(ren.page, 'Unpair');
+  await getButton(ren.page, 'Unpair').tap();
   await expect(mia.page.getByRole('dialog', { name: 'Your partner unpaired' })).toBeVisible();
   await captureScreen(mia, 'notice-partner-unpaired');
 
-  await tapButton(mia.page, 'Continue');
+  await getButton(mia.page, 'Continue').tap();
   await captureScreen(mia, 'tab-unpaired');
 
-  await tapButton(mia.page, 'Create code');
+  await getButton(mia.page, 'Create code').tap();
   await expectHeading(mia.page, 'Who are you pairing with?');
   await captureScreen(mia, 'partner-question');
 
-  await tapButton(mia.page, /^Someone new/);
+  await getButton(mia.page, /^Someone new/).tap();
   await captureScreen(mia, 'someone-new');
 });
 
@@ -122,4 +126,21 @@ test('first sync', async ({ openDevice }) => {
   await submitCode(ren, await readInvitationCode(mia));
   await expectHeading(ren.page, 'Bringing your story together');
   await captureScreen(ren, 'first-sync');
+
+  await ren.updateDevSettings({ isOffline: true });
+  await expect(ren.page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(ren, 'first-sync-offline');
+});
+
+test('a restored device without its keychain', async ({ openPair }) => {
+  const [mia] = await openPair({ path: '/story' }, { path: '/story' });
+  await mia.page.evaluate(() => {
+    const secretKeys = Object.keys(localStorage).filter((key) => key.startsWith('dev:secret:'));
+    for (const key of secretKeys) localStorage.removeItem(key);
+  });
+
+  await mia.restartApp();
+
+  await expect(mia.page.getByRole('dialog', { name: 'Please pair again' })).toBeVisible();
+  await captureScreen(mia, 'notice-missing-key');
 });

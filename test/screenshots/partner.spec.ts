@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
 import type { MoodFields } from '../../src/domain/moods';
+import { getButton } from '../e2e/support/controls';
 import type { Device } from '../e2e/support/device';
 import {
   buildFlowers,
   getBubble,
-  getButton,
   seedExchanges,
   sendNote,
   type Exchange,

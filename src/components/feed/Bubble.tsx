@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePartnerName } from '../../hooks/usePartner';
 import { useTheme } from '../../hooks/useTheme';
 import { iconSize, radius, spacing } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
 import { SpringPressable } from '../SpringPressable';
 import { Text } from '../Text';
 import { StatusLine, type Status } from './StatusLine';
@@ -20,10 +22,9 @@ interface BubbleProps {
   leading?: ReactNode;
   /** Whether the background is the accent colour. By default it is for an own item. */
   isAccented?: boolean;
-  /** A control beside the bubble, such as the alternative to `onLongPress`. */
-  accessory?: ReactNode;
+  /** Runs on a long press, and from a button beside the bubble. */
+  keepAction?: { label: string; onPress: () => void };
   onPress?: () => void;
-  onLongPress?: () => void;
   /** Shown between `text` and `status`. */
   children?: ReactNode;
 }
@@ -36,18 +37,19 @@ export function Bubble({
   icon: Icon,
   leading,
   isAccented = isOwn,
-  accessory,
+  keepAction,
   onPress,
-  onLongPress,
   children,
 }: BubbleProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, mode } = useTheme();
   const partnerName = usePartnerName();
   const name = isOwn ? t('common.you') : partnerName;
+  // In a light theme, `containerRaised` is almost the colour of the screen's gradient.
+  const plainColor = mode === 'light' ? colors.container : colors.containerRaised;
   const surfaceStyle = isAccented
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
-    : { backgroundColor: colors.containerRaised, borderColor: colors.border };
+    : { backgroundColor: plainColor, borderColor: colors.border };
   const bubbleProps = {
     accessible: true,
     role: onPress ? ('button' as const) : ('group' as const),
@@ -74,14 +76,14 @@ export function Bubble({
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
-      {onPress || onLongPress ? (
-        <SpringPressable {...bubbleProps} onPress={onPress} onLongPress={onLongPress}>
+      {onPress || keepAction ? (
+        <SpringPressable {...bubbleProps} onPress={onPress} onLongPress={keepAction?.onPress}>
           {content}
         </SpringPressable>
       ) : (
         <View {...bubbleProps}>{content}</View>
       )}
-      {accessory}
+      {keepAction && <IconButton variant="plain" icon={BookmarkPlus} {...keepAction} />}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -10,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { MediaFailure } from '../../runtime/media/mediaFailure';
+import { openPremium } from '../premium/openPremium';
 
 /** Conditions that the user can change. Any other failure is shown as an error. */
 const WARNING_ICONS: Partial<Record<MediaFailure, LucideIcon>> = {
@@ -36,7 +36,7 @@ export function FailureNotice({ failure, onDismiss }: FailureNoticeProps) {
       case 'microphoneDenied':
         return { label: t('common.openSettings'), onPress: () => openSettings.run() };
       case 'premiumRequired':
-        return { label: t('media.seePremium'), onPress: () => router.push('/premium') };
+        return { label: t('media.seePremium'), onPress: openPremium };
       default:
         return undefined;
     }

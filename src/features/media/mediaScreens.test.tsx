@@ -38,6 +38,14 @@ describe('the record button', () => {
     expect(screen.getByLabelText('You: Voice note · 0:04. Sent just now')).toBeOnTheScreen();
   });
 
+  it('disables the other buttons of the composer while it is held', async () => {
+    await renderPartnerTab();
+
+    await holdRecordButton();
+
+    expect(screen.getByRole('button', { name: 'Send a nudge' })).toBeDisabled();
+  });
+
   it('cancels after a slide', async () => {
     const { mia } = await renderPartnerTab();
     await holdRecordButton();
@@ -115,18 +123,27 @@ describe('the snap sheet', () => {
 });
 
 describe('a received snap', () => {
-  it('starts its viewing period only once the image has loaded', async () => {
+  async function renderViewer() {
     const { mia, ren } = await renderPartnerTab();
     await actAndSync(() => deliverSnap(ren));
     await pressControl(/New snap/);
-    const image = await screen.findByLabelText('Snap');
-    const statesBeforeLoad = listMediaStates(mia);
+    return { mia, image: await screen.findByLabelText('Snap') };
+  }
+
+  it('stays unopened while its image loads', async () => {
+    const { mia } = await renderViewer();
+
+    expect(listMediaStates(mia)).toEqual(['sent']);
+  });
+
+  it('starts its viewing period once its image has loaded', async () => {
+    const { mia, image } = await renderViewer();
 
     await actAndSync(() =>
       fireEvent(image, 'load', { nativeEvent: { source: { width: 3, height: 4 } } }),
     );
 
-    expect([statesBeforeLoad, listMediaStates(mia)]).toEqual([['sent'], ['opened']]);
+    expect(listMediaStates(mia)).toEqual(['opened']);
   });
 
   it('is kept by a long-press on its bubble', async () => {

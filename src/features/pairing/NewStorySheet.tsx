@@ -13,7 +13,7 @@ export function NewStorySheet({ onClose }: { onClose: () => void }) {
 
   function openExport(): void {
     onClose();
-    router.push('/export');
+    router.navigate('/export');
   }
 
   return (

@@ -26,7 +26,7 @@ export function PairingBenefits() {
         <Entrance key={name} index={index} style={styles.column}>
           <Card style={styles.card}>
             <Icon size={iconSize.lg} color={colors.accent} />
-            <Text variant="caption" align="center">
+            <Text variant="caption" align="center" maxScale={1.15}>
               {t(`pairing.tab.benefits.${name}`)}
             </Text>
           </Card>
@@ -39,5 +39,5 @@ export function PairingBenefits() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.sm },
   column: { flex: 1 },
-  card: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+  card: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
 });

@@ -42,7 +42,12 @@ export function PairingLayout({
       {(isCentered || !isCompact) && <PairingRings state={rings} />}
       <View style={styles.heading}>
         <AccentHeadline text={headline} variant={isCompact ? 'heading' : 'title'} align="center" />
-        <Text tone="muted" align="center" style={styles.message}>
+        <Text
+          variant={isCompact ? 'callout' : 'body'}
+          tone="muted"
+          align="center"
+          style={!isCompact && styles.message}
+        >
           {message}
         </Text>
       </View>
@@ -54,5 +59,5 @@ export function PairingLayout({
 const styles = StyleSheet.create({
   centered: { justifyContent: 'center' },
   heading: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
-  message: { maxWidth: 310 },
+  message: { maxWidth: 324 },
 });

@@ -1,15 +1,14 @@
 import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAppStore } from '../../hooks/useAppStore';
-import type { PairingNotice } from '../../store/pairingState';
 import { selectConflictingStartDate } from '../../sync/pairing/startDateChoice';
 import { usePairingLinkListener } from './linkedCode';
+import { NoticeSheet } from './NoticeSheet';
 import { StartDateOptions } from './StartDateOptions';
-import { useDismissNotice, useIsStartDateUndecided, usePairingState } from './usePairing';
+import { useIsStartDateUndecided, usePairingState } from './usePairing';
 
 /** These screens show the same states themselves. */
 const PAIRING_PATHS = ['/invite', '/pair'];
@@ -23,29 +22,6 @@ function StartDateSheet({ partnerDate }: { partnerDate: string }) {
     <Sheet title={t('pairing.startDate.title')} onClose={() => setIsPostponed(true)}>
       <Text tone="muted">{t('pairing.startDate.message')}</Text>
       <StartDateOptions partnerDate={partnerDate} />
-    </Sheet>
-  );
-}
-
-function NoticeSheet({ notice }: { notice: Exclude<PairingNotice, 'inviteExpired'> }) {
-  const { t } = useTranslation();
-  const dismissNotice = useDismissNotice();
-  // The sheet closes even if storage refuses the dismissal.
-  const [isClosed, setIsClosed] = useState(false);
-  if (isClosed) return null;
-
-  function closeSheet(): void {
-    setIsClosed(true);
-    dismissNotice.run();
-  }
-
-  return (
-    <Sheet
-      title={t(`pairing.notices.${notice}.title`)}
-      onClose={closeSheet}
-      footer={<Button label={t('common.continue')} onPress={closeSheet} />}
-    >
-      <Text tone="muted">{t(`pairing.notices.${notice}.message`)}</Text>
     </Sheet>
   );
 }

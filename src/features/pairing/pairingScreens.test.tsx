@@ -53,18 +53,29 @@ describe('/invite', () => {
     expect(await findHeading('This code has expired')).toBeOnTheScreen();
   });
 
-  it('requests notification permission once the user leaves the success screen', async () => {
+  async function renderSuccessScreen() {
     const { server, services, code } = await renderInvitation();
     const partner = await startDevice(server, { name: 'Ren' });
     await actAndSync(() => partner.runtime.sync.pairing.joinPair(code));
-    expect(services.notifications.requestCount).toBe(0);
+    await findHeading('You’re paired');
+    return services;
+  }
+
+  it('requests no notification permission over the success screen', async () => {
+    const { notifications } = await renderSuccessScreen();
+
+    expect(notifications.requestCount).toBe(0);
+  });
+
+  it('requests notification permission once the user leaves the success screen', async () => {
+    const { notifications } = await renderSuccessScreen();
 
     await pressControl('Say hello');
 
-    expect(services.notifications.requestCount).toBe(1);
+    expect(notifications.requestCount).toBe(1);
   });
 
-  it('says that pairing is unavailable in a build without a backend', async () => {
+  it('reports that pairing is unavailable in a build without a backend', async () => {
     const { runtime } = await startDevice(createFakeServer(), { services: { loadBackend: null } });
 
     await renderApp(runtime, '/invite');
@@ -91,6 +102,12 @@ describe('/pair', () => {
     expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue(formatPairingCode(code));
   });
 
+  it('asks for the name of a user who has not entered one', async () => {
+    await renderJoinScreen(() => ({ name: '' }));
+
+    expect(screen.getByLabelText('Your name (optional)')).toBeOnTheScreen();
+  });
+
   it('explains the format of an incomplete code', async () => {
     await renderJoinScreen();
     await userEvent.paste(screen.getByLabelText('Pairing code'), '7KQM');
@@ -110,7 +127,7 @@ describe('/pair', () => {
     expect(services.loadBackend).not.toHaveBeenCalled();
   });
 
-  it('says so when the device is already paired', async () => {
+  it('reports that the device is already paired', async () => {
     const { first } = await createPairedRuntimes();
 
     await renderApp(first.runtime, '/pair');
@@ -138,15 +155,27 @@ it('asks for an undecided start date on any screen', async () => {
   expect(await screen.findByRole('radio', { name: /^20 April 2024/ })).toBeOnTheScreen();
 });
 
-it('shows the offline banner only after a change has been pending for 2 s', async () => {
-  const { first } = await createPairedRuntimes();
-  first.services.network.setOnline(false);
-  await renderApp(first.runtime, '/partner');
-  await actAndSync(() => first.runtime.store.createRecord('moment', buildMomentData()));
+describe('the offline banner', () => {
+  async function renderWithPendingChange() {
+    const { first } = await createPairedRuntimes();
+    first.services.network.setOnline(false);
+    await renderApp(first.runtime, '/partner');
+    await actAndSync(() => first.runtime.store.createRecord('moment', buildMomentData()));
+  }
 
-  await act(() => jest.advanceTimersByTimeAsync(OFFLINE_BANNER_DELAY_MS - 1));
-  expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+  it('is hidden before a change has been pending for 2 s', async () => {
+    await renderWithPendingChange();
 
-  await act(() => jest.advanceTimersByTimeAsync(1));
-  expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(OFFLINE_BANNER_DELAY_MS - 1));
+
+    expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+  });
+
+  it('is shown once a change has been pending for 2 s', async () => {
+    await renderWithPendingChange();
+
+    await act(() => jest.advanceTimersByTimeAsync(OFFLINE_BANNER_DELAY_MS));
+
+    expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+  });
 });

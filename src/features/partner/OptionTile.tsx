@@ -7,6 +7,11 @@ import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../hooks/useTextScale';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../theme/tokens';
+import { useTileWidth } from './useTileWidth';
+
+const GRID_GAP = spacing.sm;
+/** Fits the longest word of any language's labels at a text scale of 1. */
+const REFERENCE_TILE_WIDTH = 100;
 
 export function OptionGrid({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
@@ -33,7 +38,9 @@ export function OptionTile({
 }: PropsWithChildren<OptionTileProps>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const widthStyle = useIsLargeText() ? styles.halfWidth : styles.thirdWidth;
+  const width = useTileWidth(useIsLargeText() ? 2 : 3, GRID_GAP);
+  // The tile grows to its full width, so that rounding cannot wrap a row.
+  const flexBasis = width - GRID_GAP;
   const surfaceStyle = isSelected
     ? { backgroundColor: colors.containerRaised, borderColor: colors.accent }
     : { backgroundColor: colors.container, borderColor: colors.border };
@@ -44,14 +51,14 @@ export function OptionTile({
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
-      style={[styles.tile, widthStyle, surfaceStyle]}
+      style={[styles.tile, { flexBasis }, surfaceStyle]}
     >
       {children}
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         tone={isSelected ? 'accent' : 'default'}
         align="center"
-        maxScale={1.6}
+        maxScale={width / REFERENCE_TILE_WIDTH}
       >
         {label}
       </Text>
@@ -65,7 +72,7 @@ export function OptionTile({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
@@ -75,7 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: 1.5,
   },
-  thirdWidth: { flexBasis: '30%' },
-  halfWidth: { flexBasis: '45%' },
   lock: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

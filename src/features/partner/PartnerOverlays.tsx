@@ -2,7 +2,12 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { playHaptic } from '../../components/haptics';
-import { isKeepActivity, PARTNER_PATH } from '../../domain/activity';
+import {
+  getActivityPath,
+  isKeepActivity,
+  PARTNER_PATH,
+  type ActivitySummary,
+} from '../../domain/activity';
 import { useRuntime } from '../../hooks/useRuntime';
 import { ActivityBanner } from './overlays/ActivityBanner';
 import { HeartRain } from './overlays/HeartRain';
@@ -17,25 +22,30 @@ function CelebrationOverlay() {
   }, [celebration]);
 
   if (!celebration) return null;
-  if (celebration.kind === 'heartRain')
+  if (celebration.kind === 'heartRain') {
     return <HeartRain onFinish={celebrations.finishCelebration} />;
+  }
   const { field, value } = celebration;
   return <MatchDialog field={field} value={value} onClose={celebrations.finishCelebration} />;
+}
+
+function isActivityOnScreen(summary: ActivitySummary, pathname: string): boolean {
+  // A keep changes an item that may be out of view.
+  if (isKeepActivity(summary.kind)) return false;
+  return pathname === PARTNER_PATH || pathname === getActivityPath(summary);
 }
 
 function BannerOverlay() {
   const { banner, dismissBanner } = useRuntime().notifier;
   const summary = useStore(banner);
   const pathname = usePathname();
-  // A new item appears at the top of the feed, but a keep changes an item that may be out of view.
-  const isShownByFeed =
-    pathname === PARTNER_PATH && summary !== null && !isKeepActivity(summary.kind);
+  const isRedundant = summary !== null && isActivityOnScreen(summary, pathname);
 
   useEffect(() => {
-    if (isShownByFeed) dismissBanner();
-  }, [isShownByFeed, summary, dismissBanner]);
+    if (isRedundant) dismissBanner();
+  }, [isRedundant, summary, dismissBanner]);
 
-  if (!summary || isShownByFeed) return null;
+  if (!summary || isRedundant) return null;
   return <ActivityBanner summary={summary} onDismiss={dismissBanner} />;
 }
 

@@ -4,5 +4,5 @@ import { useRuntime } from '../../hooks/useRuntime';
 
 /** Counts the events that arrived since the Partner tab was last visible. */
 export function useUnreadCount(): number {
-  return useStore(useRuntime().notifier.log, countUnreadEvents);
+  return useStore(useRuntime().store.eventLog, countUnreadEvents);
 }

@@ -1,5 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton } from './partnerScreens';
+import { expect, type Page } from '@playwright/test';
+import { getButton } from './controls';
+import { startTouch } from './gestures';
 
 export function getSnapImage(page: Page) {
   return page.getByRole('img', { name: 'Snap', exact: true });
@@ -27,23 +28,6 @@ export async function sendSnap(page: Page, jpeg: Buffer) {
 export async function openNewSnap(page: Page) {
   await getButton(page, /New snap/).tap();
   await expect(page.getByRole('timer')).toBeVisible();
-}
-
-/** Puts a finger on the centre of `target`, and leaves it there. */
-export async function startTouch(target: Locator) {
-  await target.click({ trial: true });
-  const { x, y, width, height } = (await target.boundingBox())!;
-  const session = await target.page().context().newCDPSession(target.page());
-  const dispatchAt = (type: 'touchStart' | 'touchMove', offsetX: number) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [{ x: x + width / 2 + offsetX, y: y + height / 2 }],
-    });
-  await dispatchAt('touchStart', 0);
-  return {
-    moveTouch: (offsetX: number) => dispatchAt('touchMove', offsetX),
-    endTouch: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
-  };
 }
 
 /** Holds the record button until the timer shows at least two seconds. */

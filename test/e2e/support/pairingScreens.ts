@@ -1,15 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { getButton } from './controls';
 import type { Device } from './device';
 
 export const UNKNOWN_CODE = '7KQM-2XWD-H9TB-R4NF-C6ZP-3V01';
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-export function expectHeading(page: Page, name: string) {
-  return expect(page.getByRole('heading', { name })).toBeVisible();
-}
 
 /** Returns the 24 characters that the invitation screen shows. */
 export async function readInvitationCode({ page }: Device) {
@@ -19,7 +11,7 @@ export async function readInvitationCode({ page }: Device) {
 
 export async function submitCode({ page }: Device, code: string) {
   await page.getByRole('textbox', { name: 'Pairing code' }).fill(code);
-  await tapButton(page, 'Join');
+  await getButton(page, 'Join').tap();
 }
 
 /** Unpairs without using the screens. */

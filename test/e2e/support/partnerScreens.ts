@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { MINUTE_MS } from '../../../src/domain/durations';
 import { NOTE_TTL_MS } from '../../../src/domain/expiry';
 import { FLOWER_TYPES, type FlowerType } from '../../../src/domain/recordData';
+import { getButton } from './controls';
 
 /** With `flowerType` it is a flower, otherwise a nudge. By default the partner sent it. */
 export interface Exchange {
@@ -16,10 +17,6 @@ export interface Exchange {
 /** A feed bubble's name is "<sender>: <text>. <status>". */
 export function getBubble(page: Page, name: string) {
   return page.getByRole('group', { name });
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function sendNote(page: Page, text: string) {

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { useIsPremium } from '../../../hooks/usePremium';
+import { openPremium } from '../../premium/openPremium';
 import { SnapSheet } from './SnapSheet';
 
-export function SnapButton() {
+export function SnapButton({ isDisabled }: { isDisabled: boolean }) {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -15,7 +15,8 @@ export function SnapButton() {
       <IconButton
         icon={Camera}
         label={t('media.snap.title')}
-        onPress={() => (isPremium ? setIsSheetOpen(true) : router.push('/premium'))}
+        isDisabled={isDisabled}
+        onPress={isPremium ? () => setIsSheetOpen(true) : openPremium}
       />
       {isSheetOpen && <SnapSheet onClose={() => setIsSheetOpen(false)} />}
     </>

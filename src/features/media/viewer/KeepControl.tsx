@@ -13,7 +13,7 @@ import { Pill } from './Pill';
 import type { HoldToKeep } from './useHoldToKeep';
 
 /** A hold keeps the snap at once. A tap asks first, which also serves screen readers. */
-export function KeepControl({ keep, holdProgress, holdProps }: HoldToKeep) {
+export function KeepControl({ keepSnap, holdProgress, holdProps }: HoldToKeep) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const name = usePartnerName();
@@ -23,7 +23,7 @@ export function KeepControl({ keep, holdProgress, holdProps }: HoldToKeep) {
 
   return (
     <>
-      <SpringPressable {...holdProps} onPress={() => setIsConfirming(true)}>
+      <SpringPressable {...holdProps} onPress={() => setIsConfirming(true)} style={styles.button}>
         <Pill
           icon={Bookmark}
           text={t('media.keep.hold')}
@@ -39,8 +39,8 @@ export function KeepControl({ keep, holdProgress, holdProps }: HoldToKeep) {
           title={t('media.keep.title')}
           message={t('media.keep.message', { name })}
           confirmLabel={t('media.keep.confirm')}
-          isPending={keep.isPending}
-          onConfirm={() => keep.run()}
+          isPending={keepSnap.isPending}
+          onConfirm={() => keepSnap.run()}
           onClose={() => setIsConfirming(false)}
         />
       )}
@@ -49,6 +49,7 @@ export function KeepControl({ keep, holdProgress, holdProps }: HoldToKeep) {
 }
 
 const styles = StyleSheet.create({
+  button: { maxWidth: '100%' },
   pill: { minHeight: 50, borderWidth: 1, paddingHorizontal: spacing.xxl },
   fill: { position: 'absolute', inset: 0, opacity: 0.55, transformOrigin: 'left' },
 });

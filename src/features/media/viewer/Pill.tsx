@@ -14,7 +14,7 @@ export function useOverlayColor(): string {
 }
 
 interface PillProps extends ViewProps {
-  icon?: LucideIcon;
+  icon: LucideIcon;
   text: string;
   tone?: TextTone;
   /** Drawn behind the text. */
@@ -35,12 +35,10 @@ export function Pill({
   return (
     <View style={[styles.pill, { backgroundColor }, style]} {...viewProps}>
       {background}
-      {Icon && (
-        <View>
-          <Icon size={iconSize.sm} color={iconColor} />
-        </View>
-      )}
-      <Text variant="bodyStrong" tone={tone} maxScale={1.3} numberOfLines={1} style={styles.text}>
+      <View>
+        <Icon size={iconSize.sm} color={iconColor} />
+      </View>
+      <Text variant="bodyStrong" tone={tone} maxScale={1.3} align="center" style={styles.text}>
         {text}
       </Text>
     </View>

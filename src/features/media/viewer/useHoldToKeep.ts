@@ -7,21 +7,21 @@ import { useKeepMedia } from '../useKeepMedia';
 const HOLD_DURATION_MS = 600;
 
 export interface HoldToKeep {
-  keep: Action<void>;
+  keepSnap: Action<void>;
   /** Rises from 0 to 1 during a hold. */
   holdProgress: SharedValue<number>;
   holdProps: Pick<PressableProps, 'delayLongPress' | 'onLongPress' | 'onPressIn' | 'onPressOut'>;
 }
 
 export function useHoldToKeep(id: string): HoldToKeep {
-  const keep = useKeepMedia(id);
+  const keepSnap = useKeepMedia(id);
   const holdProgress = useSharedValue(0);
   return {
-    keep,
+    keepSnap,
     holdProgress,
     holdProps: {
       delayLongPress: HOLD_DURATION_MS,
-      onLongPress: () => keep.run(),
+      onLongPress: () => keepSnap.run(),
       onPressIn: () => holdProgress.set(withTiming(1, { duration: HOLD_DURATION_MS })),
       onPressOut: () => holdProgress.set(withTiming(0, { duration: motion.fastMs })),
     },

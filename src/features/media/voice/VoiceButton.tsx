@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -13,7 +12,9 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTheme } from '../../../hooks/useTheme';
 import { applyAlpha } from '../../../theme/color';
 import { DISABLED_OPACITY, iconSize, MIN_TARGET_SIZE, radius } from '../../../theme/tokens';
+import { openPremium } from '../../premium/openPremium';
 import { useHoldToRecord } from './useHoldToRecord';
+import { useIsRecording } from './useIsRecording';
 
 const ICONS = { idle: Mic, recorded: Mic, held: Mic, cancelling: Trash2, handsFree: Check };
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
@@ -27,7 +28,7 @@ function RecordButton() {
   );
   const holdHandlers = useHoldToRecord();
   const isVisible = useIsScreenVisible();
-  const isRecording = mode !== 'idle' && mode !== 'recorded';
+  const isRecording = useIsRecording();
   const Icon = ICONS[mode];
   const backgroundColor = mode === 'cancelling' ? colors.danger : colors.accent;
   const boxShadow = `0 0 0 6px ${applyAlpha(backgroundColor, 0.3)}`;
@@ -81,7 +82,7 @@ export function VoiceButton() {
       variant="plain"
       icon={Mic}
       label={t('media.voice.record')}
-      onPress={() => router.push('/premium')}
+      onPress={openPremium}
       style={styles.button}
     />
   );

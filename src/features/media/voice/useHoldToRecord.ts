@@ -13,7 +13,7 @@ interface Press {
   timer?: ReturnType<typeof setTimeout>;
 }
 
-/** Uses the responder system, which unlike `Pressable` tells a release from a cancelled touch. */
+/** Uses the responder system, which unlike `Pressable` distinguishes a release from a cancelled touch. */
 export function useHoldToRecord(): GestureResponderHandlers {
   const { composer, player } = useRuntime().media;
   const pressRef = useRef<Press>({ startX: 0, isHeld: false });

@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import {
@@ -13,11 +13,8 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useTextStyle } from '../../../hooks/useTextStyle';
 
 const PLACEHOLDER = formatPairingCode('·'.repeat(PAIRING_CODE_LENGTH));
-
-/** Each size wraps a code into two lines of three groups. */
-const MIN_REGULAR_WINDOW_WIDTH = 375;
-const REGULAR_TEXT_STYLE = { fontSize: 20, letterSpacing: 2.5 };
-const NARROW_TEXT_STYLE = { fontSize: 18 };
+/** The fraction of the window width at which a code wraps into two lines of three groups. */
+const FONT_SIZE_RATIO = 0.063;
 
 interface CodeFieldProps {
   value: string;
@@ -36,33 +33,39 @@ export function CodeField({ value, error, onChange, onSubmit }: CodeFieldProps) 
   const { t } = useTranslation();
   const { clipboard } = useRuntime().services;
   const { fontFamily } = useTextStyle('code');
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const fontSize = Math.floor(useWindowDimensions().width * FONT_SIZE_RATIO);
   const pasteCode = useAction(async () => onChange(extractCode(await clipboard.readText())));
   return (
-    <TextField
-      label={t('pairing.join.code')}
-      placeholder={PLACEHOLDER}
-      value={value}
-      error={error}
-      onChangeText={(text) => onChange(extractCode(text))}
-      onSubmitEditing={onSubmit}
-      multiline
-      submitBehavior="blurAndSubmit"
-      returnKeyType="go"
-      autoCapitalize="characters"
-      autoComplete="off"
-      autoCorrect={false}
-      spellCheck={false}
-      style={[{ fontFamily }, isNarrow ? NARROW_TEXT_STYLE : REGULAR_TEXT_STYLE]}
-      trailing={
-        <Button
-          variant="link"
-          size="compact"
-          icon={ClipboardPaste}
-          label={t('common.paste')}
-          onPress={pasteCode.run}
-        />
-      }
-    />
+    <View>
+      <TextField
+        label={t('pairing.join.code')}
+        placeholder={PLACEHOLDER}
+        value={value}
+        error={error}
+        onChangeText={(text) => onChange(extractCode(text))}
+        onSubmitEditing={onSubmit}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="go"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        style={[styles.input, { fontFamily, fontSize }]}
+      />
+      <Button
+        variant="link"
+        size="compact"
+        icon={ClipboardPaste}
+        label={t('common.paste')}
+        onPress={pasteCode.run}
+        style={styles.pasteButton}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { letterSpacing: 3, textAlign: 'center' },
+  pasteButton: { alignSelf: 'flex-end' },
+});

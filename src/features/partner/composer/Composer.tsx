@@ -5,30 +5,28 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
 import { nudgeFieldsSchema } from '../../../domain/nudges';
 import { MAX_NOTE_LENGTH } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { useTextStyle } from '../../../hooks/useTextStyle';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import { SnapButton } from '../../media/snap/SnapButton';
+import { useIsRecording } from '../../media/voice/useIsRecording';
 import { VoiceButton } from '../../media/voice/VoiceButton';
 import { VoicePanel } from '../../media/voice/VoicePanel';
 import { SendFlowerSheet } from '../flowers/SendFlowerSheet';
 import { useSendTap } from '../useSendTap';
 import { Suggestions } from './Suggestions';
-
-/** The screen width, in multiples of the font size, from which the long placeholder fits. */
-const MIN_WIDTH_EM = 24;
+import { useFittedPlaceholder } from './useFittedPlaceholder';
 
 export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
   const { t } = useTranslation();
   const { partner } = useRuntime();
-  const { fontSize = 0 } = useTextStyle('body', { maxScale: 1.5 });
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_EM * fontSize;
+  const { fontSize, placeholder } = useFittedPlaceholder();
+  const isRecording = useIsRecording();
   const [isFlowerSheetOpen, setIsFlowerSheetOpen] = useState(false);
   const [isComposing, setIsComposing] = useState(false);
   const { control, handleSubmit, reset, setValue } = useForm({
@@ -62,16 +60,18 @@ export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
           <IconButton
             icon={Flower2}
             label={t('partner.flowers.send')}
+            isDisabled={isRecording}
             onPress={() => setIsFlowerSheetOpen(true)}
           />
         )}
-        {!hasText && <SnapButton />}
+        {!hasText && <SnapButton isDisabled={isRecording} />}
         <FormTextField
           control={control}
           name="text"
           label={t('partner.composer.label')}
           isLabelHidden
-          placeholder={t(isNarrow ? 'partner.composer.label' : 'partner.composer.placeholder')}
+          placeholder={isRecording ? '' : placeholder}
+          readOnly={isRecording}
           maxCharacters={MAX_NOTE_LENGTH}
           returnKeyType="send"
           enablesReturnKeyAutomatically
@@ -79,12 +79,13 @@ export function Composer({ onNoteSent }: { onNoteSent: () => void }) {
           onSubmitEditing={hasText ? submitNote : undefined}
           trailing={!hasText && <VoiceButton />}
           containerStyle={styles.field}
-          style={[styles.input, { fontSize }]}
+          style={[styles.input, !hasText && { fontSize }]}
         />
         <IconButton
           variant="accent"
           icon={hasText ? ArrowUp : Heart}
           label={t(hasText ? 'partner.composer.sendNote' : 'partner.composer.sendTap')}
+          isDisabled={isRecording}
           onPress={hasText ? submitNote : sendTap}
         />
       </View>

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Entrance } from '../../../components/Entrance';
 import { Text } from '../../../components/Text';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { spacing } from '../../../theme/tokens';
 
 export function EmptyFeed() {
   const { t } = useTranslation();
+  const padding = useIsCompactLayout() ? spacing.xs : spacing.xxl;
   return (
-    <Entrance index={3} style={styles.container}>
+    <Entrance index={3} style={[styles.container, { padding }]}>
       <Text variant="subheading" align="center">
         {t('partner.feed.emptyTitle')}
       </Text>
@@ -18,4 +20,4 @@ export function EmptyFeed() {
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: spacing.xs, padding: spacing.xxl } });
+const styles = StyleSheet.create({ container: { gap: spacing.xs } });

@@ -1,10 +1,8 @@
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { Bubble } from '../../../components/feed/Bubble';
 import { playHaptic } from '../../../components/haptics';
-import { IconButton } from '../../../components/IconButton';
 import type { FeedItem } from '../../../domain/feed';
 import { getNudgeVariant } from '../../../domain/nudges';
 import type { Nudge } from '../../../domain/records';
@@ -27,7 +25,7 @@ export function NudgeBubble({ nudge, recordIds, isUnsent }: NudgeBubbleProps) {
   const { partner } = useRuntime();
   const isOwn = useIsOwnDevice(nudge.data.from);
   const status = useNudgeStatus(nudge, isUnsent);
-  const keep = useAction(partner.keepNote, {
+  const keepNote = useAction(partner.keepNote, {
     onSuccess: () => playHaptic('success'),
     getErrorMessage: (error) =>
       error instanceof RecordNotFoundError ? t('partner.feed.keepTooLate') : undefined,
@@ -35,7 +33,7 @@ export function NudgeBubble({ nudge, recordIds, isUnsent }: NudgeBubbleProps) {
   const variant = getNudgeVariant(nudge.data);
   const text = variant === 'note' ? nudge.data.text : t(`partner.feed.${variant}`);
   const canKeep = variant === 'note' && !isOwn && !nudge.data.kept;
-  const keepNote = () => keep.run(nudge.id);
+  const keepAction = { label: t('partner.feed.keep'), onPress: () => keepNote.run(nudge.id) };
 
   return (
     <>
@@ -45,17 +43,7 @@ export function NudgeBubble({ nudge, recordIds, isUnsent }: NudgeBubbleProps) {
         icon={ICON_BY_VARIANT[variant]}
         text={formatRepetition(text, recordIds.length, t)}
         status={status}
-        onLongPress={canKeep ? keepNote : undefined}
-        accessory={
-          canKeep && (
-            <IconButton
-              variant="plain"
-              icon={BookmarkPlus}
-              label={t('partner.feed.keep')}
-              onPress={keepNote}
-            />
-          )
-        }
+        keepAction={canKeep ? keepAction : undefined}
       />
       {isUnsent && <UnsentActions nudgeIds={recordIds} />}
     </>

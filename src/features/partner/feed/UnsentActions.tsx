@@ -9,22 +9,22 @@ import { spacing } from '../../../theme/tokens';
 export function UnsentActions({ nudgeIds }: { nudgeIds: readonly string[] }) {
   const { t } = useTranslation();
   const { partner } = useRuntime();
-  const resend = useAction(partner.resendNudges);
-  const discard = useAction(partner.discardNudges);
+  const resendNudges = useAction(partner.resendNudges);
+  const discardNudges = useAction(partner.discardNudges);
   return (
     <View style={styles.actions}>
       <Button
         variant="plain"
         size="compact"
         label={t('common.remove')}
-        onPress={() => discard.run(nudgeIds)}
+        onPress={() => discardNudges.run(nudgeIds)}
       />
       <Button
         variant="link"
         size="compact"
         icon={RotateCw}
         label={t('partner.feed.resend')}
-        onPress={() => resend.run(nudgeIds)}
+        onPress={() => resendNudges.run(nudgeIds)}
       />
     </View>
   );

@@ -8,7 +8,8 @@ import type { Flower } from '../../../domain/records';
 import { spacing } from '../../../theme/tokens';
 import { useBouquetFlowers } from './useFlowers';
 
-const MAX_SIZE = 330;
+/** Keeps the vase and its hint above the footer on a short screen. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.42;
 
 interface InteractiveBouquetProps {
   flowers: readonly Flower[];
@@ -17,12 +18,12 @@ interface InteractiveBouquetProps {
 
 export function InteractiveBouquet({ flowers, onSelect }: InteractiveBouquetProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   return (
     <Entrance style={styles.container}>
       <Bouquet
         flowers={useBouquetFlowers(flowers)}
-        size={Math.min(width - 2 * spacing.xxxl, MAX_SIZE)}
+        size={Math.min(width - 2 * spacing.xxxl, Math.floor(height * MAX_WINDOW_HEIGHT_RATIO))}
         renderHead={({ id, type }, head) => (
           <SpringPressable
             aria-label={t('partner.flowers.readNote', {

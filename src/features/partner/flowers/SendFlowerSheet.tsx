@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -12,6 +11,7 @@ import { MAX_NOTE_LENGTH } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useIsPremium } from '../../../hooks/usePremium';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { openPremium } from '../../premium/openPremium';
 import { OptionGrid, OptionTile } from '../OptionTile';
 
 export function SendFlowerSheet({ onClose }: { onClose: () => void }) {
@@ -27,8 +27,8 @@ export function SendFlowerSheet({ onClose }: { onClose: () => void }) {
     control,
     name: 'type',
   }).field;
-  const send = useAction(partner.sendFlower, { onSuccess: onClose });
-  const submitForm = handleSubmit((fields) => send.run(fields));
+  const sendFlower = useAction(partner.sendFlower, { onSuccess: onClose });
+  const submitForm = handleSubmit((fields) => sendFlower.run(fields));
 
   function renderOption(type: FlowerType) {
     const isLocked = !isPremium && type !== FREE_FLOWER_TYPE;
@@ -38,7 +38,7 @@ export function SendFlowerSheet({ onClose }: { onClose: () => void }) {
         label={t(`partner.flowers.types.${type}`)}
         isSelected={type === selectedType}
         isLocked={isLocked}
-        onPress={() => (isLocked ? router.push('/premium') : selectType(type))}
+        onPress={isLocked ? openPremium : () => selectType(type)}
       >
         <FlowerHead type={type} size={64} shouldBloom={type === selectedType} />
       </OptionTile>
@@ -53,7 +53,7 @@ export function SendFlowerSheet({ onClose }: { onClose: () => void }) {
       footer={
         <Button
           label={t('partner.flowers.submit')}
-          isLoading={send.isPending}
+          isLoading={sendFlower.isPending}
           onPress={() => void submitForm()}
         />
       }

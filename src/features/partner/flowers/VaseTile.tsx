@@ -7,15 +7,15 @@ import { useBouquetFlowers, useFlowers } from './useFlowers';
 export function VaseTile() {
   const { t } = useTranslation();
   const flowers = useBouquetFlowers(useFlowers());
-  const status =
-    flowers.length === 0
-      ? t('partner.vase.emptyTitle')
-      : t('partner.vase.flowerCount', { count: flowers.length });
+  const isEmpty = flowers.length === 0;
+  const status = isEmpty
+    ? t('partner.vase.emptyTitle')
+    : t('partner.vase.flowerCount', { count: flowers.length });
   return (
     <ArtTile
       label={t('partner.vase.label', { status })}
-      caption={status}
-      onPress={() => router.push('/vase')}
+      caption={isEmpty ? t('partner.vase.title') : status}
+      onPress={() => router.navigate('/vase')}
       renderArt={(size) => <Bouquet flowers={flowers} size={size} />}
     />
   );

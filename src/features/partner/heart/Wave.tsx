@@ -30,7 +30,7 @@ interface WaveProps {
 
 export function Wave({ level, color, scale, periodMs, phase, elevation = 0 }: WaveProps) {
   const shapes = useMemo(() => drawWave(color), [color]);
-  const isFlowing = useShouldAnimate() && level > 0;
+  const isMoving = useShouldAnimate() && level > 0;
   const targetOffset = (WAVE_OFFSETS[level] ?? 0) - elevation;
   const offset = useSharedValue(targetOffset);
   const shift = useSharedValue(phase);
@@ -40,11 +40,11 @@ export function Wave({ level, color, scale, periodMs, phase, elevation = 0 }: Wa
   }, [offset, targetOffset]);
 
   useEffect(() => {
-    if (!isFlowing) return;
+    if (!isMoving) return;
     const timing = { duration: periodMs, easing: Easing.linear };
     shift.set(withRepeat(withTiming(shift.get() + 1, timing), -1));
     return () => cancelAnimation(shift);
-  }, [isFlowing, periodMs, shift]);
+  }, [isMoving, periodMs, shift]);
 
   const motionStyle = useAnimatedStyle(() => ({
     transform: [

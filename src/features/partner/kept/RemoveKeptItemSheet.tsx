@@ -11,15 +11,15 @@ export function RemoveKeptItemSheet({ item, onClose }: { item: KeptItem; onClose
   const { t } = useTranslation();
   const { store } = useRuntime();
   const isPaired = useAppStore(selectIsPaired);
-  const remove = useAction(() => removeKeptItem(store, item), { onSuccess: onClose });
+  const removeItem = useAction(() => removeKeptItem(store, item), { onSuccess: onClose });
   return (
     <ConfirmationSheet
       title={t('partner.kept.removeTitle')}
       message={t(isPaired ? 'partner.kept.removeMessage' : 'partner.kept.removeMessageUnpaired')}
       confirmLabel={t('common.remove')}
       isDestructive
-      isPending={remove.isPending}
-      onConfirm={() => remove.run()}
+      isPending={removeItem.isPending}
+      onConfirm={() => removeItem.run()}
       onClose={onClose}
     />
   );

@@ -22,7 +22,7 @@ export function RetainedItemLinks() {
           icon={Bookmark}
           label={t('partner.kept.title')}
           value={formatNumber(keptCount)}
-          onPress={() => router.push('/kept')}
+          onPress={() => router.navigate('/kept')}
         />
       )}
       {flowerCount > 0 && (
@@ -30,7 +30,7 @@ export function RetainedItemLinks() {
           icon={Flower2}
           label={t('partner.vase.title')}
           value={formatNumber(flowerCount)}
-          onPress={() => router.push('/vase')}
+          onPress={() => router.navigate('/vase')}
         />
       )}
     </ListGroup>

@@ -23,7 +23,7 @@ export function MoodSheet({ field, onClose }: { field: MoodField; onClose: () =>
   const { partner } = useRuntime();
   const name = usePartnerName();
   const { ownValue, partnerValue } = useTodaysMoods(field);
-  const save = useAction((value: MoodValue | null) => partner.saveMood({ [field]: value }), {
+  const saveMood = useAction((value: MoodValue | null) => partner.saveMood({ [field]: value }), {
     onSuccess: onClose,
   });
   const partnerText = t(`partner.moods.values.${partnerValue ?? 'none'}`);
@@ -42,14 +42,18 @@ export function MoodSheet({ field, onClose }: { field: MoodField; onClose: () =>
             key={value}
             label={t(`partner.moods.values.${value}`)}
             isSelected={value === ownValue}
-            onPress={() => save.run(value)}
+            onPress={() => saveMood.run(value)}
           >
             <Emoji emoji={EMOJI_BY_MOOD_VALUE[value]} size={30} />
           </OptionTile>
         ))}
       </OptionGrid>
       {ownValue && (
-        <Button variant="plain" label={t('partner.moods.clear')} onPress={() => save.run(null)} />
+        <Button
+          variant="plain"
+          label={t('partner.moods.clear')}
+          onPress={() => saveMood.run(null)}
+        />
       )}
     </Sheet>
   );

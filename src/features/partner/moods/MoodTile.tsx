@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
@@ -11,11 +10,16 @@ import { usePartnerName } from '../../../hooks/usePartner';
 import { useIsPremium } from '../../../hooks/usePremium';
 import { useTheme } from '../../../hooks/useTheme';
 import { iconSize, radius, spacing } from '../../../theme/tokens';
+import { openPremium } from '../../premium/openPremium';
+import { TILE_GAP } from '../ArtTile';
+import { useTileWidth } from '../useTileWidth';
 import { MoodBadge } from './MoodBadge';
 import { MoodSheet } from './MoodSheet';
 import { useTodaysMoods } from './useTodaysMoods';
 
 const BADGE_SIZE = 38;
+/** Fits the longest title of any language at a text scale of 1. */
+const REFERENCE_TILE_WIDTH = 118;
 
 export function MoodTile({ field }: { field: MoodField }) {
   const { t } = useTranslation();
@@ -23,6 +27,7 @@ export function MoodTile({ field }: { field: MoodField }) {
   const isPremium = useIsPremium();
   const name = usePartnerName();
   const { ownValue, partnerValue, isMatch } = useTodaysMoods(field);
+  const tileWidth = useTileWidth(2, TILE_GAP);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t(`partner.moods.fields.${field}`);
   const label = t(isMatch ? 'partner.moods.matchLabel' : 'partner.moods.tileLabel', {
@@ -38,10 +43,10 @@ export function MoodTile({ field }: { field: MoodField }) {
       <Card
         label={label}
         isHighlighted={isMatch}
-        onPress={() => (isPremium ? setIsSheetOpen(true) : router.push('/premium'))}
+        onPress={isPremium ? () => setIsSheetOpen(true) : openPremium}
         style={styles.tile}
       >
-        <Text variant="label" tone="muted" maxScale={1.5}>
+        <Text variant="label" tone="muted" maxScale={tileWidth / REFERENCE_TILE_WIDTH}>
           {title}
         </Text>
         <View style={styles.row}>
@@ -53,7 +58,7 @@ export function MoodTile({ field }: { field: MoodField }) {
         </View>
         {isMatch && (
           <View style={[styles.tag, { backgroundColor: colors.accent }]}>
-            <Text variant="captionStrong" tone="onAccent" maxScale={1.2}>
+            <Text variant="captionStrong" tone="onAccent" maxScale={1}>
               {t('partner.moods.match')}
             </Text>
           </View>

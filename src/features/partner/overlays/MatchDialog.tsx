@@ -57,7 +57,7 @@ export function MatchDialog({ field, value, onClose }: MatchDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxxl },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
   card: { gap: spacing.xs },
   badges: { flexDirection: 'row', justifyContent: 'center', marginVertical: spacing.md },
   firstBadge: { marginRight: -spacing.md },

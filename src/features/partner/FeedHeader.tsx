@@ -9,7 +9,7 @@ import { HeartTile } from './heart/HeartTile';
 import { MoodTile } from './moods/MoodTile';
 
 /** Everything that scrolls above the feed. */
-export const Tiles = memo(function Tiles() {
+export const FeedHeader = memo(function FeedHeader() {
   return (
     <>
       <Entrance style={[styles.row, styles.firstRow]}>

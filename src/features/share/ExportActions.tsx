@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useIsPremium } from '../../hooks/usePremium';
 import type { CardExporter } from '../../runtime/share/cardExporter';
 import type { ExportType } from '../../runtime/share/exportJob';
 import { spacing } from '../../theme/tokens';
+import { openPremium } from '../premium/openPremium';
 import { ExportFailure } from './ExportFailure';
 import { VideoProgress } from './VideoProgress';
 
@@ -50,7 +50,7 @@ export function ExportActions({ exporter, onExport }: ExportActionsProps) {
           label={t('share.shareVideo')}
           accessibilityLabel={isPremium ? undefined : t('share.lockedVideo')}
           isLoading={pendingType === 'video'}
-          onPress={() => (isPremium ? onExport('video') : router.navigate('/premium'))}
+          onPress={isPremium ? () => onExport('video') : openPremium}
           style={styles.button}
         />
       </View>

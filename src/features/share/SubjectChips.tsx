@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { getTargetTitle } from '../../i18n/targetText';
 import { spacing } from '../../theme/tokens';
 import type { CardSubject } from './cardSubjects';
@@ -39,7 +40,7 @@ function getChipText(subject: CardSubject, t: TFunction): { label: string; emoji
 export function SubjectChips({ subjects, selectedId, onSelect }: SubjectChipsProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+    <ChipRow>
       <View role="radiogroup" aria-label={t('share.subjects')} style={styles.chips}>
         {subjects.map((subject) => (
           <Chip
@@ -50,11 +51,10 @@ export function SubjectChips({ subjects, selectedId, onSelect }: SubjectChipsPro
           />
         ))}
       </View>
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
-  chips: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.page },
+  chips: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -2,11 +2,9 @@ import {
   isEventHandled,
   logEvent,
   summarizeActivities,
-  type EventLog,
   type ResolvedEvent,
 } from '../../domain/eventLog';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import type { Observable } from '../../store/Observable';
 import { selectIsPaired } from '../../store/selectors';
 import { createSerialQueue } from '../../store/serialQueue';
 import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
@@ -22,7 +20,6 @@ import { resolveEvent } from './resolveEvent';
 
 /** Notifies the user of each event once, after its record is decrypted and stored. */
 export interface EventNotifier extends Pick<ActivityPresenter, 'banner' | 'dismissBanner'> {
-  log: Observable<EventLog>;
   celebrations: CelebrationQueue;
   startNotifying: () => Unsubscribe;
   /** Resolves once the current connection's stored events are handled. */
@@ -87,7 +84,6 @@ export function createEventNotifier(core: RuntimeCore, sync: SyncClient): EventN
   }
 
   return {
-    log,
     banner,
     dismissBanner,
     celebrations,

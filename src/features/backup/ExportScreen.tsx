@@ -12,18 +12,19 @@ import { useAction } from '../../hooks/useAction';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import { countRecords } from '../../runtime/backup/importPreview';
-import { listExportableRecords } from '../../runtime/backup/writeExport';
+import { listExportableRecords, type ExportWarning } from '../../runtime/backup/writeExport';
 import { selectCouple } from '../../store/selectors';
 import { BackupHero } from './BackupHero';
 import { ContentsList } from './ContentsList';
+import { ExportWarnings } from './ExportWarnings';
 
-function ExportButton() {
+function ExportButton({ onExported }: { onExported: (warnings: ExportWarning[]) => void }) {
   const { t } = useTranslation();
   const { backup } = useRuntime();
   const [progress, setProgress] = useState(0);
-  const shareExport = useAction(() => {
+  const shareExport = useAction(async () => {
     setProgress(0);
-    return backup.shareExport(setProgress);
+    onExported(await backup.shareExport(setProgress));
   });
   return shareExport.isPending ? (
     <LabelledProgress label={t('backup.export.progress')} progress={progress} />
@@ -34,13 +35,15 @@ function ExportButton() {
 
 export function ExportScreen() {
   const { t } = useTranslation();
+  const [warnings, setWarnings] = useState<ExportWarning[]>([]);
   const couple = useAppStore(selectCouple);
   const counts = useAppStore(useShallow((store) => countRecords(listExportableRecords(store))));
   return (
     <Screen
       header={<ScreenHeader title={t('backup.export.title')} navigation="back" />}
-      footer={<ExportButton />}
+      footer={<ExportButton onExported={setWarnings} />}
     >
+      <ExportWarnings warnings={warnings} />
       <BackupHero
         icon={BookHeart}
         headline={t('backup.export.headline')}

@@ -1,17 +1,21 @@
 import { reloadAppAsync } from 'expo';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
+import type { ExportWarning } from '../../runtime/backup/writeExport';
+import { ExportWarnings } from '../backup/ExportWarnings';
 
 export function CrashScreen() {
   const { t } = useTranslation();
   const { backup } = useRuntime();
+  const [warnings, setWarnings] = useState<ExportWarning[]>([]);
   const restartApp = useAction(() => reloadAppAsync());
-  const shareExport = useAction(() => backup.shareExport());
+  const shareExport = useAction(async () => setWarnings(await backup.shareExport()));
   return (
     <Screen
       footer={
@@ -26,6 +30,7 @@ export function CrashScreen() {
         </>
       }
     >
+      <ExportWarnings warnings={warnings} />
       <EmptyState
         icon={LifeBuoy}
         title={t('startup.crash.title')}

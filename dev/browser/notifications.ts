@@ -7,7 +7,7 @@ import type {
 } from '../../src/services/Notifications';
 import type { Observable } from '../../src/store/Observable';
 
-export const NOTIFICATIONS_STORAGE_KEY = 'dev:notifications';
+const NOTIFICATIONS_STORAGE_KEY = 'dev:notifications';
 
 export interface NotificationsState {
   permission: NotificationPermission;

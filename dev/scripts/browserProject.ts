@@ -1,4 +1,4 @@
-import { runWithEmulators } from './emulators';
+import { appendArguments, runWithEmulators } from './emulators';
 import { exportWebBuild } from './expoCli';
 import { DEV_DIRECTORY, WEB_BUILD_DIRECTORY } from './paths';
 import { assertEmulatorPrerequisites } from './prerequisites';
@@ -10,6 +10,6 @@ export async function runBrowserProject(
 ): Promise<number> {
   assertEmulatorPrerequisites();
   await exportWebBuild(DEV_DIRECTORY, WEB_BUILD_DIRECTORY);
-  const quotedArguments = playwrightArguments.map((argument) => JSON.stringify(argument));
-  return runWithEmulators(`playwright test --project=${projectName} ${quotedArguments.join(' ')}`);
+  const command = appendArguments(`playwright test --project=${projectName}`, playwrightArguments);
+  return runWithEmulators(command);
 }

@@ -1,7 +1,8 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell uses the least CPU time and memory. */
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const executablePath =

@@ -50,8 +50,12 @@ export async function runWithEmulators(
   });
 }
 
-/** Running emulators reload the functions when the bundle changes. */
-export async function buildDevFunctions(): Promise<void> {
+/** Returns the shell `command` followed by `cliArguments`, each in double quotes. */
+export function appendArguments(command: string, cliArguments: string[]): string {
+  return [command, ...cliArguments.map((argument) => JSON.stringify(argument))].join(' ');
+}
+
+async function buildDevFunctions(): Promise<void> {
   await build({
     absWorkingDir: path.join(ROOT_DIRECTORY, 'dev/functions'),
     entryPoints: ['index.ts'],

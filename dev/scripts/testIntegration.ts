@@ -1,8 +1,9 @@
-import { runWithEmulators } from './emulators';
+import { appendArguments, runWithEmulators } from './emulators';
+import { assertEmulatorPrerequisites } from './prerequisites';
+import { runScript } from './runScript';
 
-const jestArguments = process.argv.slice(2).map((argument) => JSON.stringify(argument));
-const command = ['jest --config jest.integration.config.js', ...jestArguments].join(' ');
-
-void runWithEmulators(command).then((exitCode) => {
-  process.exitCode = exitCode;
+runScript(async (cliArguments) => {
+  assertEmulatorPrerequisites();
+  const command = appendArguments('jest --config jest.integration.config.js', cliArguments);
+  return runWithEmulators(command);
 });

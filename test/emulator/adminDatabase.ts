@@ -1,7 +1,6 @@
 import { deleteApp, getApps, initializeApp } from 'firebase-admin/app';
 import { getFirestore, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulatorSettings';
-import { deleteExpiredData } from '../../functions/src/deleteExpiredData';
 
 // Confines the Admin SDK to the emulator, however the test process was started.
 process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`;
@@ -35,15 +34,6 @@ export async function readPairCollection(pairId: string, name: 'records' | 'even
 
 export async function expireBlob(pairId: string, blobRef: string) {
   await getAdminFirestore().doc(`pairs/${pairId}/blobs/${blobRef}`).update({ expiresAt: 1 });
-}
-
-export async function expireInvite(pairId: string) {
-  await getAdminFirestore().doc(`pairs/${pairId}`).update({ inviteExpiresAt: 1 });
-}
-
-/** Runs the scheduled function at the real time, which leaves the data of other tests intact. */
-export function runCleanup() {
-  return deleteExpiredData({ firestore: getAdminFirestore(), clock: { getNowMs: Date.now } });
 }
 
 /** `listDocuments` includes a deleted parent, so orphaned documents are found too. */

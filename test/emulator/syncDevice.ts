@@ -43,9 +43,10 @@ export async function stopSyncDevices() {
 
 /** Evaluates `predicate` after each change of the device's store or sync status. */
 export async function waitForDevice({ store, sync }: SyncDevice, predicate: () => boolean) {
-  const subscribe = (listener: () => void) =>
+  const subscribeToDevice = (listener: () => void) =>
     combineUnsubscribes([store.subscribe(listener), sync.status.subscribe(listener)]);
-  await waitForState({ subscribe, getState: () => null }, predicate, WAIT_TIMEOUT_MS);
+  const observable = { subscribe: subscribeToDevice, getState: () => null };
+  await waitForState(observable, predicate, WAIT_TIMEOUT_MS);
 }
 
 export function waitUntilIdle(device: SyncDevice) {

@@ -8,7 +8,7 @@ import { createEnvelope, createPairId } from '../emulator/sampleValues';
 
 const PROJECT_ID = 'demo-twoglow-rules';
 
-export const PAIR_ID = createPairId();
+const PAIR_ID = createPairId();
 export const STORED_ENVELOPE = createEnvelope(PAIR_ID);
 export const PAIR_PATH = `pairs/${PAIR_ID}`;
 export const RECORD_PATH = `${PAIR_PATH}/records/owner_${STORED_ENVELOPE.id}`;

@@ -23,7 +23,10 @@ export interface DeviceOptions
   language?: Language;
   /** The route of the cold start. */
   path?: string;
-  /** An ISO time from which the app's clock runs. The server keeps the real time. */
+  /**
+   * An ISO time from which the app's clock runs. The server keeps the real time, so leave it unset
+   * in a test that buys the monthly plan or shows an invitation's expiry.
+   */
   startTime?: string;
   timeZone?: string;
   locale?: string;

@@ -85,8 +85,8 @@ export function createNotifications(): Notifications {
       submitRequest(notification, buildScheduledTrigger(notification)),
     cancelNotification: ExpoNotifications.cancelScheduledNotificationAsync,
     async presentNotification(notification) {
-      if ((await getPermission()) === 'granted')
-        await submitRequest(notification, IMMEDIATE_TRIGGER);
+      if ((await getPermission()) !== 'granted') return;
+      await submitRequest(notification, IMMEDIATE_TRIGGER);
     },
     dismissAllNotifications: ExpoNotifications.dismissAllNotificationsAsync,
     subscribeToTaps,

@@ -2,6 +2,6 @@ import { getRandomValues } from 'expo-crypto';
 import type { RandomSource } from '../services/RandomSource';
 
 export const random: RandomSource = {
-  // expo-crypto's own `getRandomBytes` can fall back to `Math.random` in development.
+  // Unlike expo-crypto's `getRandomBytes`, this never uses `Math.random`, even under a debugger.
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
 };

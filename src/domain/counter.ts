@@ -24,7 +24,7 @@ export function getNextCounterUnit(unit: CounterUnit): CounterUnit {
   return COUNTER_UNITS[COUNTER_UNITS.indexOf(unit) + 1] ?? COUNTER_UNITS[0];
 }
 
-/** Returns what the counter shows on `date`. Every day number in the app comes from here. */
+/** Returns the counter's value on `date`. No other function computes a day number. */
 export function getDayNumber({ startDate, includesToday }: CoupleData, date: CalendarDate): number {
   return Math.max(1, countDaysBetween(startDate, date) + (includesToday ? 1 : 0));
 }
@@ -59,7 +59,7 @@ export function getElapsedMonths(
   return { months, days };
 }
 
-/** Hours and minutes are the local wall clock. A `startDate` after today gives all zeros. */
+/** The hours and minutes are those of `now`. A `startDate` after today gives all zeros. */
 export function getCounterBreakdown(startDate: CalendarDate, now: DateTime): CounterBreakdown {
   if (startDate > getLocalDate(now)) {
     return { years: 0, months: 0, days: 0, hours: 0, minutes: 0 };

@@ -43,7 +43,7 @@ export function listMilestones(
     .sort((left, right) => compareStrings(left.date, right.date));
 }
 
-/** Every 100th day up to 1,000, then every 500th. */
+/** Lists multiples of 100 through 1,000, and multiples of 500 above it. */
 function listRoundDayNumbers(maxDayNumber: number): number[] {
   const dayNumbers = [];
   for (let dayNumber = 100; dayNumber <= maxDayNumber; dayNumber += dayNumber < 1000 ? 100 : 500) {

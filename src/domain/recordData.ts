@@ -49,7 +49,7 @@ export const recordDataSchemas = {
   profile: z.object({
     name: nameSchema,
     timeZone: z.string(),
-    /** The partner's earlier device ids, which the partner's new device treats as its own. */
+    /** A partner's replacement device reads these to recognise its user's records. */
     formerPartnerDeviceIds: z.array(deviceIdSchema),
   }),
   moment: z.object({

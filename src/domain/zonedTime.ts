@@ -2,8 +2,9 @@ import { DateTime } from 'luxon';
 import { findSupportedTimeZone } from './timeZones';
 
 /**
- * Returns the instant at which clocks in `timeZone` show `localTime` (`YYYY-MM-DDTHH:mm`). A time
- * that daylight saving skips moves forward by the gap, and a repeated time takes the earlier instant.
+ * Returns the instant at which clocks in `timeZone` show `localTime` (`YYYY-MM-DDTHH:mm`). At a
+ * daylight-saving change, a nonexistent time gains the skipped interval, and an ambiguous time
+ * resolves to its first occurrence.
  */
 export function resolveZonedTime(localTime: string, timeZone: string): DateTime<true> {
   const zone = findSupportedTimeZone(timeZone) ?? timeZone;

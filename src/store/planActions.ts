@@ -11,7 +11,7 @@ export function createPlan(store: AppStore, fields: PlanFields, nowMs: number): 
   return store.createRecord('plan', { ...fields, ownerDeviceId, createdAt: nowMs });
 }
 
-/** Only the owner can switch a plan between private and shared. */
+/** Changing `shared` requires ownership. */
 export function isPlanOwner(store: AppStore, plan: Plan): boolean {
   return isOwnDevice(store, plan.data.ownerDeviceId);
 }

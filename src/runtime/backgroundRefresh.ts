@@ -27,7 +27,7 @@ export function startBackgroundRegistration({ services, store }: RuntimeCore): U
       : backgroundScheduler.unregisterTask(),
   );
   return combineUnsubscribes([
-    task.stop,
+    task.stopTask,
     observeInputs([store.pairing], () => selectIsPaired(store), task.requestRun),
   ]);
 }

@@ -61,5 +61,5 @@ export function startExpirySweep(context: SyncContext, time: TimeTicks): Unsubsc
     removeExpiredRecords(context, () => listRemovableIds(context)),
   );
   task.requestRun();
-  return combineUnsubscribes([task.stop, time.subscribe(task.requestRun)]);
+  return combineUnsubscribes([task.stopTask, time.subscribe(task.requestRun)]);
 }

@@ -5,7 +5,7 @@ export interface RetryingTask {
   /** Runs the task now, even during a back-off, or once more after the run in progress. */
   requestRun: () => void;
   /** Prevents further runs. A run in progress continues, and can check its `signal`. */
-  stop: () => void;
+  stopTask: () => void;
 }
 
 /** Runs `runTask` one run at a time, and repeats a rejected run after a back-off. */
@@ -48,10 +48,10 @@ export function createRetryingTask(
     if (!isRunning) void runWhileRequested();
   }
 
-  function stop(): void {
+  function stopTask(): void {
     controller.abort();
     clearTimeout(retryTimer);
   }
 
-  return { requestRun, stop };
+  return { requestRun, stopTask };
 }

@@ -41,7 +41,7 @@ export function subscribeWithRetry<Snapshot>(
           failureCount = 0;
         } catch (error) {
           if (isOpen) scheduleRetry(error);
-          close();
+          closeListener();
         }
       });
     }
@@ -51,12 +51,12 @@ export function subscribeWithRetry<Snapshot>(
       onError: (error) => enqueueHandler(() => Promise.reject(error)),
     });
 
-    function close(): void {
+    function closeListener(): void {
       if (isOpen) unsubscribe();
       isOpen = false;
     }
 
-    return close;
+    return closeListener;
   }
 
   return () => {

@@ -48,24 +48,24 @@ export function createFakeTransport(
 
   function openListener(observer: { onError: (error: ServerError) => void }) {
     let isOpen = true;
-    const deliver = (notify: () => void) => snapshots.sendMessage(() => isOpen && notify());
-    const close = combineUnsubscribes([
+    const queueCallback = (notify: () => void) => snapshots.sendMessage(() => isOpen && notify());
+    const closeListener = combineUnsubscribes([
       () => (isOpen = false),
-      listenerErrors.subscribe((error) => deliver(() => observer.onError(error))),
+      listenerErrors.subscribe((error) => queueCallback(() => observer.onError(error))),
     ]);
-    return { deliver, close };
+    return { queueCallback, closeListener };
   }
 
   const transport: SyncTransport = {
     subscribeToPair(pairId, observer) {
-      const { deliver, close } = openListener(observer);
-      const sendPair = () => deliver(() => observer.onSnapshot(database.getPair(pairId)));
+      const { queueCallback, closeListener } = openListener(observer);
+      const sendPair = () => queueCallback(() => observer.onSnapshot(database.getPair(pairId)));
       sendPair();
-      return combineUnsubscribes([close, database.subscribeToPairChanges(sendPair)]);
+      return combineUnsubscribes([closeListener, database.subscribeToPairChanges(sendPair)]);
     },
 
     subscribeToRecords(pairId, query, observer) {
-      const { deliver, close } = openListener(observer);
+      const { queueCallback, closeListener } = openListener(observer);
       const sentSnapshots: StoredDocument[][] = [];
 
       const matchesQuery = ({ envelope, ownerUid, syncedAt }: StoredDocument) =>
@@ -74,18 +74,18 @@ export function createFakeTransport(
       function sendSnapshot(documents: StoredDocument[]) {
         sentSnapshots.push(documents);
         controls.documentReadCount += documents.length;
-        deliver(() => observer.onSnapshot(documents));
+        queueCallback(() => observer.onSnapshot(documents));
       }
 
       if (!database.isMember(getUid(), pairId)) {
-        deliver(() =>
+        queueCallback(() =>
           observer.onError(new ServerError('permission-denied', 'uid is not a member')),
         );
-        return close;
+        return closeListener;
       }
       sendSnapshot(database.listDocuments().filter(matchesQuery));
       return combineUnsubscribes([
-        close,
+        closeListener,
         replays.subscribe((index) => sendSnapshot(sentSnapshots[index % sentSnapshots.length]!)),
         database.subscribeToDocumentWrites((document) => {
           if (matchesQuery(document)) sendSnapshot([document]);

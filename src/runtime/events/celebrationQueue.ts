@@ -37,7 +37,7 @@ export function createCelebrationQueue(
   function startDequeuing(): Unsubscribe {
     const task = createRetryingTask(services, 'play a celebration', playNextCelebration);
     return combineUnsubscribes([
-      task.stop,
+      task.stopTask,
       log.subscribe(task.requestRun),
       current.subscribe(task.requestRun),
       services.lifecycle.subscribeToForeground(task.requestRun),

@@ -68,7 +68,7 @@ export function createEventNotifier(core: RuntimeCore, sync: SyncClient): EventN
       selectIsPaired(store) ? runSerially(notifyOfNewEvents) : clearEvents(),
     );
     return combineUnsubscribes([
-      task.stop,
+      task.stopTask,
       observeInputs([store.pairing], () => selectIsPaired(store), task.requestRun),
       store.records.subscribe(task.requestRun),
       inbox.subscribe(task.requestRun),

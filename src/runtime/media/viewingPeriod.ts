@@ -64,7 +64,7 @@ export function startMediaExpiry(context: MediaContext, time: TimeStore): Unsubs
   }
 
   return combineUnsubscribes([
-    erasure.stop,
+    erasure.stopTask,
     () => clearTimeout(timer),
     observeInputs(
       [store.records, time],

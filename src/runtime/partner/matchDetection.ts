@@ -40,6 +40,6 @@ export function startMatchDetection(
   const listMoods = () => store.records.listRecords('dailyMood');
   return combineUnsubscribes([
     observeInputs([store.records], listMoods, detection.requestRun),
-    detection.stop,
+    detection.stopTask,
   ]);
 }

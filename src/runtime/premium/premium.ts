@@ -62,7 +62,7 @@ export function createPremium(core: RuntimeCore, syncStatus: Observable<SyncStat
         network.subscribeToOnline((isOnline) => {
           if (isOnline) verificationTask.requestRun();
         }),
-        verificationTask.stop,
+        verificationTask.stopTask,
       ]),
 
     async purchasePlan(plan) {

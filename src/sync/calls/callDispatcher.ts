@@ -94,7 +94,7 @@ export function startCallDispatcher(context: SyncContext): Unsubscribe {
   });
 
   return combineUnsubscribes([
-    task.stop,
+    task.stopTask,
     observeInputs(
       [context.calls, context.store],
       () => ({ nextCall: findNextCall(context) }),

@@ -59,7 +59,7 @@ export function startPairSession(context: SyncContext, target: SessionTarget): U
   connectTask.requestRun();
 
   return () => {
-    connectTask.stop();
+    connectTask.stopTask();
     stopTransfers?.();
     status.setState(DISCONNECTED_STATUS);
   };

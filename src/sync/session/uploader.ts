@@ -65,5 +65,5 @@ export function startUploader(context: SessionContext): Unsubscribe {
 
   const task = createRetryingTask(services, 'upload records', uploadQueuedRecords);
   task.requestRun();
-  return combineUnsubscribes([task.stop, store.subscribe(task.requestRun)]);
+  return combineUnsubscribes([task.stopTask, store.subscribe(task.requestRun)]);
 }

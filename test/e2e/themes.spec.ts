@@ -1,9 +1,10 @@
+import { DESIGN_TIME } from './support/deviceOptions';
 import { expect, test } from './support/fixtures';
 
 test('a free user previews a theme with their own counter and opens Premium', async ({
   openDevice,
 }) => {
-  const { page } = await openDevice({ data: 'couple', path: '/themes' });
+  const { page } = await openDevice({ startTime: DESIGN_TIME, data: 'couple', path: '/themes' });
 
   await page.getByRole('button', { name: 'Sakura, needs Premium' }).tap();
   await expect(page.getByRole('button', { name: /^982 days together/ })).toBeVisible();

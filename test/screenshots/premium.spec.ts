@@ -2,7 +2,13 @@ import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 
 test('from the offers to an expiry', async ({ openDevice }) => {
-  const device = await openDevice({ data: 'couple', path: '/premium', billingScenario: 'refused' });
+  const device = await openDevice({
+    // The server checks the trial against the real time.
+    startTime: undefined,
+    data: 'couple',
+    path: '/premium',
+    billingScenario: 'refused',
+  });
   const { page } = device;
   const trialButton = page.getByRole('button', { name: 'Start 7 days free' });
   await expect(trialButton).toBeVisible();

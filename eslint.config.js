@@ -19,6 +19,7 @@ const LAYERS = [
   ['src/theme', 'src/i18n'],
   ['src/sync'],
   ['src/store'],
+  ['src/async'],
   ['src/services'],
   ['src/domain'],
   ['contract'],
@@ -134,7 +135,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{runtime,theme,i18n,sync,store,services,domain}/**', 'contract/**'],
+    files: ['src/{runtime,theme,i18n,sync,store,async,services,domain}/**', 'contract/**'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: [PLATFORM_IMPORTS, FIREBASE_IMPORTS] }],

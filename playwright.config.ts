@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/scripts/chromium';
@@ -11,6 +12,8 @@ export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // Each worker runs up to two devices, and all workers share the emulators.
+  workers: availableParallelism() >= 4 ? 2 : 1,
   timeout: 2 * MINUTE_MS,
   expect: { timeout: 15 * SECOND_MS },
   use: {

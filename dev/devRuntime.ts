@@ -1,6 +1,6 @@
+import { memoizeAsync } from '../src/async/memoizeAsync';
 import { createAppRuntime, type AppRuntime } from '../src/runtime/appRuntime';
 import type { Services } from '../src/services/Services';
-import { memoizeAsync } from '../src/store/memoizeAsync';
 import { createEmulatorBackendLoader } from './backend/emulatorBackendLoader';
 import {
   withClockOffset,

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { waitUntilSynced } from './fakes/pairedRuntimes';
-import { pairMiaAndRen } from './fakes/partnerDevices';
+import { waitUntilSynced } from './devices/pairedRuntimes';
+import { pairMiaAndRen } from './devices/partnerDevices';
 import { renderApp } from './renderApp';
 
 /** Renders Mia's app at `url`. Ren's runtime runs beside it, without screens. */

@@ -1,5 +1,5 @@
+import { memoizeAsync } from '../../src/async/memoizeAsync';
 import type { BackendLoader } from '../../src/services/Backend';
-import { memoizeAsync } from '../../src/store/memoizeAsync';
 
 /** Like the production loader, evaluates Firebase on the first call. */
 export function createEmulatorBackendLoader(host: string): BackendLoader {

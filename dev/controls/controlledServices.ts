@@ -1,7 +1,7 @@
+import { combineUnsubscribes } from '../../src/async/subscriptions';
 import type { Clock } from '../../src/services/Clock';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import type { NetworkMonitor } from '../../src/services/NetworkMonitor';
-import { combineUnsubscribes } from '../../src/store/subscriptions';
 import type { DevSettingsStore } from './devSettings';
 
 export function withClockOffset(clock: Clock, settings: DevSettingsStore): Clock {

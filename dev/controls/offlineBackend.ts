@@ -1,8 +1,8 @@
 import { ServerError } from '../../contract/ServerError';
+import { observeInputs } from '../../src/async/subscriptions';
 import type { Backend } from '../../src/services/Backend';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import type { Observable } from '../../src/store/Observable';
-import { observeInputs } from '../../src/store/subscriptions';
 
 type Request<Args extends unknown[], Result> = (...args: Args) => Promise<Result>;
 

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous failure into a rejection. */
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { yieldToEventLoop } from '../async/yieldToEventLoop';
 import type { DirectoryName, FileStore } from '../services/FileStore';
-import { yieldToEventLoop } from '../store/yieldToEventLoop';
 
 /** Creates the directory on each use, because the system may purge the cache at any time. */
 function ensureDirectory(name: DirectoryName): Directory {

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
+import { memoizeAsync } from '../async/memoizeAsync';
 import type { BackendLoader } from '../services/Backend';
-import { memoizeAsync } from '../store/memoizeAsync';
 import { parseFirebaseSettings } from './firebaseSettings';
 
 /** Returns `null` when the build has no Firebase settings. */

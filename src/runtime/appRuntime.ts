@@ -1,7 +1,7 @@
+import { memoizeAsync } from '../async/memoizeAsync';
+import { combineUnsubscribes } from '../async/subscriptions';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { memoizeAsync } from '../store/memoizeAsync';
-import { combineUnsubscribes } from '../store/subscriptions';
 import { startBackgroundRegistration } from './backgroundRefresh';
 import { startMatchDetection } from './partner/matchDetection';
 import { startProfileTimeZoneUpdates } from './profileTimeZone';

@@ -1,11 +1,11 @@
 import { buildPlanData } from '../../test/builders';
-import { restartDevice, waitUntilSynced } from '../../test/fakes/pairedRuntimes';
+import { restartDevice, waitUntilSynced } from '../../test/devices/pairedRuntimes';
 import {
   deliverNote,
   pairMiaAndRen,
   setForeground,
   setOnline,
-} from '../../test/fakes/partnerDevices';
+} from '../../test/devices/partnerDevices';
 import { startOnboardedRuntime } from '../../test/startRuntime';
 import { HOUR_MS } from '../domain/durations';
 import { runBackgroundRefresh } from './backgroundRefresh';

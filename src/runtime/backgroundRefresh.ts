@@ -1,7 +1,7 @@
+import { createRetryingTask } from '../async/retryingTask';
+import { combineUnsubscribes, observeInputs } from '../async/subscriptions';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { selectIsPaired } from '../store/selectors';
-import { combineUnsubscribes, observeInputs } from '../store/subscriptions';
-import { createRetryingTask } from '../sync/retryingTask';
 import type { SyncClient } from '../sync/syncClient';
 import type { EventNotifier } from './events/eventNotifier';
 import type { Premium } from './premium/premium';

@@ -1,7 +1,7 @@
+import type { FakeDevice } from '../../test/devices/pairedRuntimes';
+import { deliverNote, pairMiaAndRen, setForeground } from '../../test/devices/partnerDevices';
 import { createFakeLocalization } from '../../test/fakes/fakeLocalization';
 import { createFakeServices } from '../../test/fakes/fakeServices';
-import type { FakeDevice } from '../../test/fakes/pairedRuntimes';
-import { deliverNote, pairMiaAndRen, setForeground } from '../../test/fakes/partnerDevices';
 import { startOnboardedRuntime } from '../../test/startRuntime';
 import { SECOND_MS } from '../domain/durations';
 import type { AppRuntime } from './appRuntime';

@@ -1,7 +1,7 @@
+import { observeInputs } from '../async/subscriptions';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { saveOwnProfile } from '../store/coupleActions';
 import { selectOwnProfile } from '../store/selectors';
-import { observeInputs } from '../store/subscriptions';
 import type { RuntimeCore } from './runtimeCore';
 
 /** Keeps the profile's time zone equal to the device's, so the partner sees the right local time. */

@@ -1,11 +1,11 @@
 import { DateTime } from 'luxon';
 import { createStore } from 'zustand/vanilla';
+import { combineUnsubscribes } from '../async/subscriptions';
 import { MINUTE_MS } from '../domain/durations';
 import type { Clock } from '../services/Clock';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { Observable } from '../store/Observable';
-import { combineUnsubscribes } from '../store/subscriptions';
 
 export interface TimeState {
   /** The time of the latest tick, in the device's zone. */

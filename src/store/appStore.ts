@@ -1,3 +1,5 @@
+import { memoizeAsync } from '../async/memoizeAsync';
+import { combineUnsubscribes } from '../async/subscriptions';
 import type { PremiumGrants } from '../domain/entitlement';
 import type { EventLog } from '../domain/eventLog';
 import { COUPLE_RECORD_ID } from '../domain/records';
@@ -7,14 +9,12 @@ import { createId } from './createId';
 import { deviceStateDefinition, type DeviceState } from './deviceState';
 import { eventLogDefinition } from './eventLog';
 import { ensureFormatVersion } from './formatVersion';
-import { memoizeAsync } from './memoizeAsync';
 import { pairingStateDefinition, type PairingState } from './pairingState';
 import { createPersistedValue, type PersistedValue } from './persistedValue';
 import { premiumGrantsDefinition } from './premiumGrants';
 import { createRecordActions, type RecordActions } from './recordActions';
 import { createRecordStore, type RecordStore } from './recordStore';
 import { settingsDefinition, type Settings } from './settings';
-import { combineUnsubscribes } from './subscriptions';
 
 export type StoreServices = Pick<Services, 'storage' | 'clock' | 'random' | 'logger'>;
 

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { memoizeAsync } from '../async/memoizeAsync';
+import { createSerialQueue } from '../async/serialQueue';
 import { parseJson } from '../domain/parseJson';
 import type { Services } from '../services/Services';
-import { memoizeAsync } from './memoizeAsync';
 import type { Observable } from './Observable';
-import { createSerialQueue } from './serialQueue';
 import { throwStorageWriteError } from './storeErrors';
 
 export interface PersistedValueDefinition<Value> {

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import { memoizeAsync } from '../async/memoizeAsync';
+import { createSerialQueue } from '../async/serialQueue';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { memoizeAsync } from './memoizeAsync';
 import { createRowIndex, type RowQueries } from './rowIndex';
 import { createRowStorage, type Row } from './rowStorage';
-import { createSerialQueue } from './serialQueue';
 
 /** Small enough that parsing one batch does not delay input noticeably. */
 const LOAD_BATCH_SIZE = 200;

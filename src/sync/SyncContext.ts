@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { SerialQueue } from '../async/serialQueue';
 import type { Backend } from '../services/Backend';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AppStore } from '../store/appStore';
-import type { SerialQueue } from '../store/serialQueue';
 import type { CallQueue } from './calls/callQueue';
 import type { PairCipher } from './encryption';
 import type { SyncStatus } from './syncStatus';

@@ -1,11 +1,11 @@
 import { buildMomentData } from '../../test/builders';
-import { createFakeServer } from '../../test/fakes/fakeBackend';
 import {
   createPairedRuntimes,
   restartDevice,
   startDevice,
   waitUntilSynced,
-} from '../../test/fakes/pairedRuntimes';
+} from '../../test/devices/pairedRuntimes';
+import { createFakeServer } from '../../test/fakes/fakeBackend';
 import { SYNC_ONCE_TIMEOUT_MS } from './connectionManager';
 
 beforeEach(() => jest.useFakeTimers());

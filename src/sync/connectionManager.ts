@@ -1,16 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { ServerError } from '../../contract/ServerError';
+import { restartOnChange } from '../async/restartOnChange';
+import { combineUnsubscribes } from '../async/subscriptions';
+import { waitForState } from '../async/waitForState';
+import { withTimeout } from '../async/withTimeout';
 import { SECOND_MS } from '../domain/durations';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { selectIsPaired } from '../store/selectors';
-import { combineUnsubscribes } from '../store/subscriptions';
 import { startCallDispatcher } from './calls/callDispatcher';
-import { restartOnChange } from './restartOnChange';
 import { startPairSession, type SessionTarget } from './session/pairSession';
 import type { SyncContext } from './SyncContext';
 import type { PairConnection } from './syncStatus';
-import { waitForState } from './waitForState';
-import { withTimeout } from './withTimeout';
 
 /** Below the 30 seconds that iOS allows a background task. */
 export const SYNC_ONCE_TIMEOUT_MS = 25 * SECOND_MS;

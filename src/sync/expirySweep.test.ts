@@ -2,7 +2,7 @@ import {
   createPairedRuntimes,
   restartDevice,
   waitUntilSynced,
-} from '../../test/fakes/pairedRuntimes';
+} from '../../test/devices/pairedRuntimes';
 import { buildNoteData } from '../../test/partnerBuilders';
 import { NOTE_TTL_MS } from '../domain/expiry';
 import { isUnsentNote } from './expirySweep';

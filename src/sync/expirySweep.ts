@@ -1,9 +1,9 @@
+import { createRetryingTask } from '../async/retryingTask';
+import { combineUnsubscribes } from '../async/subscriptions';
 import { EXPIRING_RECORD_TYPES, isNoteExpired, isRemovable } from '../domain/expiry';
 import { isLiveRecord, type RecordVersion } from '../domain/records';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AppStore } from '../store/appStore';
-import { combineUnsubscribes } from '../store/subscriptions';
-import { createRetryingTask } from './retryingTask';
 import type { SyncContext, TimeTicks } from './SyncContext';
 
 /** A note that expired in this device's queue. It stays, so that the user can send it again. */

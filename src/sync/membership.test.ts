@@ -1,12 +1,12 @@
 import { buildMomentData } from '../../test/builders';
-import { createFakeServer } from '../../test/fakes/fakeBackend';
-import { createFakeKeyStore } from '../../test/fakes/fakeKeyStore';
 import {
   createPairedRuntimes,
   restartDevice,
   startDevice,
   waitUntilSynced,
-} from '../../test/fakes/pairedRuntimes';
+} from '../../test/devices/pairedRuntimes';
+import { createFakeServer } from '../../test/fakes/fakeBackend';
+import { createFakeKeyStore } from '../../test/fakes/fakeKeyStore';
 
 describe('leavePair', () => {
   it('notifies the partner', async () => {

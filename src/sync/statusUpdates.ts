@@ -1,5 +1,5 @@
+import { combineUnsubscribes, observeInputs } from '../async/subscriptions';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { combineUnsubscribes, observeInputs } from '../store/subscriptions';
 import { isCallObsolete } from './calls/callDispatcher';
 import { listQueuedIds } from './session/uploadQueue';
 import type { SyncContext, TimeTicks } from './SyncContext';

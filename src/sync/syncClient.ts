@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import { createSerialQueue } from '../async/serialQueue';
+import { combineUnsubscribes } from '../async/subscriptions';
 import type { MoodMatch } from '../domain/moods';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AppStore } from '../store/appStore';
 import type { Observable } from '../store/Observable';
-import { createSerialQueue } from '../store/serialQueue';
-import { combineUnsubscribes } from '../store/subscriptions';
 import { createCallQueue, type Call } from './calls/callQueue';
 import { createConnectionManager, type ConnectionManager } from './connectionManager';
 import { discardUnsentNotes, startExpirySweep } from './expirySweep';

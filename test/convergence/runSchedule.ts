@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
+import { MAX_RETRY_DELAY_MS } from '../../src/async/backoff';
 import { DAY_MS } from '../../src/domain/durations';
 import { completeOnboarding } from '../../src/store/coupleActions';
-import { MAX_RETRY_DELAY_MS } from '../../src/sync/backoff';
 import { derivePairKey } from '../../src/sync/encryption';
 import { createFakeServer } from '../fakes/fakeBackend';
 import { OPERATIONS } from './operations';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { combineUnsubscribes } from '../../src/async/subscriptions';
+import { waitForState } from '../../src/async/waitForState';
 import { MINUTE_MS } from '../../src/domain/durations';
 import { completeOnboarding } from '../../src/store/coupleActions';
-import { combineUnsubscribes } from '../../src/store/subscriptions';
 import type { PairingResult } from '../../src/sync/pairing/pairingAttempt';
-import { waitForState } from '../../src/sync/waitForState';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeRandom } from '../fakes/fakeRandom';
 import { createFakeServices } from '../fakes/fakeServices';

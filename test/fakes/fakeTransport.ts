@@ -1,8 +1,8 @@
 import type { Envelope } from '../../contract/envelope';
 import { ServerError } from '../../contract/ServerError';
+import { combineUnsubscribes } from '../../src/async/subscriptions';
 import type { NetworkMonitor } from '../../src/services/NetworkMonitor';
 import type { SyncTransport } from '../../src/services/SyncTransport';
-import { combineUnsubscribes } from '../../src/store/subscriptions';
 import { createEmitter } from './emitter';
 import { createFakeChannel } from './fakeChannel';
 import type { FakeDatabase, StoredDocument } from './fakeDatabase';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { createPairedRuntimes } from '../../../test/devices/pairedRuntimes';
 import { encodeJson, EXPORT_BYTES, importBytes, readExportData } from '../../../test/exportFiles';
-import { createPairedRuntimes } from '../../../test/fakes/pairedRuntimes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { startOnboardedRuntime, startRuntime } from '../../../test/startRuntime';

@@ -4,7 +4,7 @@ import {
   listMedia,
   listMediaStates,
   openSnap,
-} from '../../../test/fakes/mediaDevices';
+} from '../../../test/devices/mediaDevices';
 import { actAndSync, pressControl, renderPairedApp } from '../../../test/renderPairedApp';
 import { SECOND_MS } from '../../domain/durations';
 

@@ -1,14 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { INVITE_TTL_MS } from '../../../contract/limits';
 import { buildMomentData } from '../../../test/builders';
-import { createFakeServer } from '../../../test/fakes/fakeBackend';
-import { createFakeLinks } from '../../../test/fakes/fakeLinks';
 import {
   createPairedRuntimes,
   openInvitation,
   startDevice,
   type DeviceOptions,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
+import { createFakeServer } from '../../../test/fakes/fakeBackend';
+import { createFakeLinks } from '../../../test/fakes/fakeLinks';
 import { renderApp } from '../../../test/renderApp';
 import { actAndSync, pressControl } from '../../../test/renderPairedApp';
 import { buildPairingLink, formatPairingCode } from '../../domain/pairingCode';

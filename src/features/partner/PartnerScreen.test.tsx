@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { deliverNote, listNudges, setOnline } from '../../../test/fakes/partnerDevices';
+import { deliverNote, listNudges, setOnline } from '../../../test/devices/partnerDevices';
 import { actAndSync, pressControl, renderPairedApp } from '../../../test/renderPairedApp';
 import { HOUR_MS } from '../../domain/durations';
 import { NOTE_TTL_MS } from '../../domain/expiry';

@@ -1,5 +1,5 @@
 import { COUPLE_RECORD_ID, isPrivateRecord, type RecordVersion } from '../../domain/records';
-import { splitIntoChunks } from '../../sync/splitIntoChunks';
+import { splitIntoChunks } from '../../domain/splitIntoChunks';
 import type { BackupContext } from './BackupContext';
 import { adoptIdentity, type Exporter } from './exporterIdentity';
 import type { ProgressListener } from './exportFormat';

@@ -1,4 +1,5 @@
 import { buildMomentData } from '../../../test/builders';
+import { createPairedRuntimes, waitUntilSynced } from '../../../test/devices/pairedRuntimes';
 import {
   EXPORT_BYTES,
   exportBytes,
@@ -6,7 +7,6 @@ import {
   importBytes,
   readExportData,
 } from '../../../test/exportFiles';
-import { createPairedRuntimes, waitUntilSynced } from '../../../test/fakes/pairedRuntimes';
 import { identifyExporter, involvesOtherPartner } from './exporterIdentity';
 
 it('sends imported shared records to the partner', async () => {

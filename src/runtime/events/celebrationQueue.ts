@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
+import { createRetryingTask } from '../../async/retryingTask';
+import { combineUnsubscribes } from '../../async/subscriptions';
 import type { Celebration } from '../../domain/activity';
 import type { EventLog } from '../../domain/eventLog';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Observable } from '../../store/Observable';
 import type { PersistedValue } from '../../store/persistedValue';
-import { combineUnsubscribes } from '../../store/subscriptions';
-import { createRetryingTask } from '../../sync/retryingTask';
 
 /** The state is the celebration that is playing. */
 export interface CelebrationQueue extends Observable<Celebration | null> {

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import { restartOnChange } from '../../async/restartOnChange';
+import { subscribeWithRetry } from '../../async/subscribeWithRetry';
+import { combineUnsubscribes } from '../../async/subscriptions';
 import type { PairEvent } from '../../services/PushGateway';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Observable } from '../../store/Observable';
-import { combineUnsubscribes } from '../../store/subscriptions';
-import { restartOnChange } from '../../sync/restartOnChange';
-import { subscribeWithRetry } from '../../sync/subscribeWithRetry';
 import type { PairConnection, SyncStatus } from '../../sync/syncStatus';
 
 type EventSource = Pick<PairConnection, 'pairId' | 'backend'>;

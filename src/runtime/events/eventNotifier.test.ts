@@ -2,8 +2,8 @@ import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
-import { deliverNote, pairMiaAndRen, setOnline } from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/pairedRuntimes';
+import { deliverNote, pairMiaAndRen, setOnline } from '../../../test/devices/partnerDevices';
 import { buildEphemeral } from '../../../test/partnerBuilders';
 import { countUnreadEvents, EMPTY_EVENT_LOG } from '../../domain/eventLog';
 import { NOTE_TTL_MS } from '../../domain/expiry';

@@ -1,3 +1,7 @@
+import { createRetryingTask } from '../../async/retryingTask';
+import { createSerialQueue } from '../../async/serialQueue';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
+import { waitForState } from '../../async/waitForState';
 import {
   isEventHandled,
   logEvent,
@@ -6,12 +10,8 @@ import {
 } from '../../domain/eventLog';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { selectIsPaired } from '../../store/selectors';
-import { createSerialQueue } from '../../store/serialQueue';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
 import { SYNC_ONCE_TIMEOUT_MS } from '../../sync/connectionManager';
-import { createRetryingTask } from '../../sync/retryingTask';
 import type { SyncClient } from '../../sync/syncClient';
-import { waitForState } from '../../sync/waitForState';
 import type { RuntimeCore } from '../runtimeCore';
 import { createActivityPresenter, type ActivityPresenter } from './activityPresenter';
 import { createCelebrationQueue, type CelebrationQueue } from './celebrationQueue';

@@ -1,6 +1,6 @@
+import { memoizeAsync } from '../../async/memoizeAsync';
 import type { Ephemeral } from '../../domain/records';
 import { selectAvailableMedia } from '../../store/mediaSelectors';
-import { memoizeAsync } from '../../store/memoizeAsync';
 import { requireBackend } from '../../sync/requireBackend';
 import { decryptMedia } from './mediaCipher';
 import type { MediaContent } from './MediaContent';

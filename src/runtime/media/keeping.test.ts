@@ -1,17 +1,17 @@
-import { PHOTO_BYTES } from '../../../test/fakes/fakePhotos';
 import {
   getLoadFailure,
   listMedia,
   listMediaStates,
   listSentEventKinds,
   pairWithOpenedSnap,
-} from '../../../test/fakes/mediaDevices';
+} from '../../../test/devices/mediaDevices';
 import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
-import { setOnline } from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/pairedRuntimes';
+import { setOnline } from '../../../test/devices/partnerDevices';
+import { PHOTO_BYTES } from '../../../test/fakes/fakePhotos';
 import { DAY_MS, HOUR_MS } from '../../domain/durations';
 import { StorageWriteError } from '../../store/storeErrors';
 

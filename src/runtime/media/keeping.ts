@@ -1,6 +1,6 @@
+import { observeInputs } from '../../async/subscriptions';
 import type { Ephemeral } from '../../domain/records';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { observeInputs } from '../../store/subscriptions';
 import type { MediaContext } from './MediaContext';
 
 /**

@@ -1,5 +1,5 @@
+import { createSerialQueue } from '../../async/serialQueue';
 import type { Services } from '../../services/Services';
-import { createSerialQueue } from '../../store/serialQueue';
 import { throwStorageWriteError } from '../../store/storeErrors';
 import { createMediaKey, decryptMedia, encryptMedia } from './mediaCipher';
 

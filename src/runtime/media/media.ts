@@ -1,9 +1,9 @@
+import { createSerialQueue } from '../../async/serialQueue';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
 import type { PhotoSource } from '../../services/Photos';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { selectAvailableMedia } from '../../store/mediaSelectors';
 import { selectIsPaired } from '../../store/selectors';
-import { createSerialQueue } from '../../store/serialQueue';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
 import type { SyncClient } from '../../sync/syncClient';
 import type { RuntimeCore } from '../runtimeCore';
 import { createContentLoader, type ContentLoader } from './contentLoader';

@@ -1,13 +1,13 @@
 import { MAX_BLOB_BYTES } from '../../../contract/limits';
-import { PHOTO_BYTES } from '../../../test/fakes/fakePhotos';
 import {
   listMedia,
   listSentEventKinds,
   pairWithSentMedia,
   pickSnapDraft,
-} from '../../../test/fakes/mediaDevices';
-import { waitUntilSynced } from '../../../test/fakes/pairedRuntimes';
-import { pairMiaAndRen, setOnline } from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/mediaDevices';
+import { waitUntilSynced } from '../../../test/devices/pairedRuntimes';
+import { pairMiaAndRen, setOnline } from '../../../test/devices/partnerDevices';
+import { PHOTO_BYTES } from '../../../test/fakes/fakePhotos';
 
 async function pairWithDraft({ isPremium = true, bytes = PHOTO_BYTES } = {}) {
   const pair = await pairMiaAndRen({ isPremium });

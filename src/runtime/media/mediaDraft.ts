@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_BLOB_BYTES } from '../../../contract/limits';
+import { memoizeAsync } from '../../async/memoizeAsync';
 import { UNOPENED_MEDIA_TTL_MS } from '../../domain/expiry';
-import { memoizeAsync } from '../../store/memoizeAsync';
 import type { Observable } from '../../store/Observable';
 import { assertPremium } from '../../store/premiumGate';
 import { selectIsPaired } from '../../store/selectors';

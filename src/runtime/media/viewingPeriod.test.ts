@@ -5,9 +5,9 @@ import {
   openSnap,
   pairWithOpenedSnap,
   pairWithSentMedia,
-} from '../../../test/fakes/mediaDevices';
-import { restartDevice } from '../../../test/fakes/pairedRuntimes';
-import { setForeground, setOnline } from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/mediaDevices';
+import { restartDevice } from '../../../test/devices/pairedRuntimes';
+import { setForeground, setOnline } from '../../../test/devices/partnerDevices';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/durations';
 import { MEDIA_VIEWING_PERIOD_MS, UNOPENED_MEDIA_TTL_MS } from '../../domain/expiry';
 

@@ -1,11 +1,11 @@
+import { createRetryingTask } from '../../async/retryingTask';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
 import { MINUTE_MS } from '../../domain/durations';
 import { getMediaExpiresAt, getMediaState, MEDIA_VIEWING_PERIOD_MS } from '../../domain/expiry';
 import type { Ephemeral } from '../../domain/records';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { selectAvailableMedia } from '../../store/mediaSelectors';
 import { isOwnDevice } from '../../store/selectors';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
-import { createRetryingTask } from '../../sync/retryingTask';
 import type { TimeStore } from '../timeStore';
 import type { MediaContext } from './MediaContext';
 

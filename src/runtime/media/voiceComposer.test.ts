@@ -1,6 +1,6 @@
-import { listMedia } from '../../../test/fakes/mediaDevices';
-import { waitUntilSynced } from '../../../test/fakes/pairedRuntimes';
-import { pairMiaAndRen, setForeground, setOnline } from '../../../test/fakes/partnerDevices';
+import { listMedia } from '../../../test/devices/mediaDevices';
+import { waitUntilSynced } from '../../../test/devices/pairedRuntimes';
+import { pairMiaAndRen, setForeground, setOnline } from '../../../test/devices/partnerDevices';
 import { buildWaveform } from '../../domain/waveform';
 import { SAMPLE_INTERVAL_MS } from './voiceCapture';
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
+import { createSerialQueue } from '../../async/serialQueue';
 import type { Observable } from '../../store/Observable';
-import { createSerialQueue } from '../../store/serialQueue';
 import type { MediaContext } from './MediaContext';
 import { assertCanSend, createMediaDraft, type MediaDraft } from './mediaDraft';
 import { MediaError, reportMediaFailure, type MediaFailure } from './mediaFailure';

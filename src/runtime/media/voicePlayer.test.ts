@@ -1,15 +1,15 @@
-import { VOICE_BYTES } from '../../../test/fakes/fakeAudioRecorder';
 import {
   deliverVoiceNote,
   listMediaStates,
   pairWithSentMedia,
-} from '../../../test/fakes/mediaDevices';
+} from '../../../test/devices/mediaDevices';
 import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
-import { setForeground } from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/pairedRuntimes';
+import { setForeground } from '../../../test/devices/partnerDevices';
+import { VOICE_BYTES } from '../../../test/fakes/fakeAudioRecorder';
 import { MEDIA_VIEWING_PERIOD_MS } from '../../domain/expiry';
 
 async function toggleVoiceNote(device: FakeDevice, id: string) {

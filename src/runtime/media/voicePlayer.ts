@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
+import { memoizeAsync } from '../../async/memoizeAsync';
 import { getMediaFileName } from '../../domain/mediaFormats';
 import type { PlaybackOptions, PlaybackResult } from '../../services/AudioPlayer';
 import type { Services } from '../../services/Services';
 import { createId } from '../../store/createId';
-import { memoizeAsync } from '../../store/memoizeAsync';
 import type { Observable } from '../../store/Observable';
 import { throwStorageWriteError } from '../../store/storeErrors';
 import type { MediaContent } from './MediaContent';

@@ -2,8 +2,8 @@ import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
-import { pairMiaAndRen, setOnline } from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/pairedRuntimes';
+import { pairMiaAndRen, setOnline } from '../../../test/devices/partnerDevices';
 import { HOUR_MS } from '../../domain/durations';
 import type { MoodFields } from '../../domain/moods';
 

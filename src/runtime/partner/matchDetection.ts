@@ -1,8 +1,8 @@
+import { createRetryingTask } from '../../async/retryingTask';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
 import { getLocalDate, type CalendarDate } from '../../domain/calendarDate';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { selectMood, selectMoodMatches, selectPartnerDate } from '../../store/moodSelectors';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
-import { createRetryingTask } from '../../sync/retryingTask';
 import type { SyncClient } from '../../sync/syncClient';
 import type { EventNotifier } from '../events/eventNotifier';
 import type { RuntimeCore } from '../runtimeCore';

@@ -1,10 +1,10 @@
-import { waitUntilSynced } from '../../../test/fakes/pairedRuntimes';
+import { waitUntilSynced } from '../../../test/devices/pairedRuntimes';
 import {
   deliverNote,
   listNudges,
   pairMiaAndRen,
   setOnline,
-} from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/partnerDevices';
 import { NOTE_TTL_MS } from '../../domain/expiry';
 import { removeKeptItem } from '../../store/partnerActions';
 import { RecordNotFoundError } from '../../store/storeErrors';

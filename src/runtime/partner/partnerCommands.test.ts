@@ -1,10 +1,10 @@
-import { restartDevice, waitUntilSynced } from '../../../test/fakes/pairedRuntimes';
+import { restartDevice, waitUntilSynced } from '../../../test/devices/pairedRuntimes';
 import {
   deliverNote,
   listNudges,
   pairMiaAndRen,
   setOnline,
-} from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/partnerDevices';
 import { PremiumRequiredError } from '../../store/premiumGate';
 import type { PartnerCommands } from './partnerCommands';
 

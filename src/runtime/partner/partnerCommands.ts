@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../async/serialQueue';
 import type { FlowerFields } from '../../domain/flowers';
 import type { MoodFields } from '../../domain/moods';
 import {
@@ -7,7 +8,6 @@ import {
   renewNudge,
   saveDailyMood,
 } from '../../store/partnerActions';
-import { createSerialQueue } from '../../store/serialQueue';
 import type { SyncClient } from '../../sync/syncClient';
 import type { RuntimeCore } from '../runtimeCore';
 

@@ -1,5 +1,5 @@
-import { waitUntilSynced } from '../../../test/fakes/pairedRuntimes';
-import { pairMiaAndRen } from '../../../test/fakes/partnerDevices';
+import { waitUntilSynced } from '../../../test/devices/pairedRuntimes';
+import { pairMiaAndRen } from '../../../test/devices/partnerDevices';
 import { CRAVINGS, MOODS } from '../../domain/recordData';
 
 async function sendEveryKind() {

@@ -1,11 +1,11 @@
-import { startBillingDevice } from '../../../test/fakes/billingDevice';
-import { createFakeServer, type FakeServer } from '../../../test/fakes/fakeBackend';
+import { startBillingDevice } from '../../../test/devices/billingDevice';
 import {
   pairDevices,
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
+import { createFakeServer, type FakeServer } from '../../../test/fakes/fakeBackend';
 import { DAY_MS } from '../../domain/durations';
 import { getPremiumSource } from '../../domain/entitlement';
 import { runBackgroundRefresh } from '../backgroundRefresh';

@@ -1,8 +1,8 @@
+import { observeInputs } from '../../async/subscriptions';
 import { confirmGrant } from '../../domain/entitlement';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Observable } from '../../store/Observable';
 import { selectIsPaired } from '../../store/selectors';
-import { observeInputs } from '../../store/subscriptions';
 import type { PairConnection, SyncStatus } from '../../sync/syncStatus';
 import type { RuntimeCore } from '../runtimeCore';
 

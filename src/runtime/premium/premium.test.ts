@@ -1,9 +1,9 @@
-import { startBillingDevice } from '../../../test/fakes/billingDevice';
+import { startBillingDevice } from '../../../test/devices/billingDevice';
 import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
 import { DAY_MS, MINUTE_MS } from '../../domain/durations';
 import { selectIsPremium } from '../../store/selectors';
 

@@ -1,9 +1,9 @@
 import type { PremiumPlan } from '../../../contract/entitlement';
+import { createRetryingTask } from '../../async/retryingTask';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
 import type { Offering, PurchaseOutcome } from '../../services/Billing';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Observable } from '../../store/Observable';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
-import { createRetryingTask } from '../../sync/retryingTask';
 import type { SyncStatus } from '../../sync/syncStatus';
 import type { RuntimeCore } from '../runtimeCore';
 import { startPartnerGrantUpdates } from './partnerGrant';

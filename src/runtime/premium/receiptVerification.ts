@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { ServerError } from '../../../contract/ServerError';
+import { createSerialQueue } from '../../async/serialQueue';
 import { isExpiryConfirmed, isVerificationDue, type StoreStatus } from '../../domain/entitlement';
 import type { Observable } from '../../store/Observable';
-import { createSerialQueue } from '../../store/serialQueue';
 import { requireBackend } from '../../sync/requireBackend';
 import type { RuntimeCore } from '../runtimeCore';
 

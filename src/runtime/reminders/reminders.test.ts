@@ -1,5 +1,5 @@
 import { buildPlanData } from '../../../test/builders';
-import { createPairedRuntimes, waitUntilSynced } from '../../../test/fakes/pairedRuntimes';
+import { createPairedRuntimes, waitUntilSynced } from '../../../test/devices/pairedRuntimes';
 import { startOnboardedRuntime, startRuntime } from '../../../test/startRuntime';
 import { SECOND_MS } from '../../domain/durations';
 import type { Services } from '../../services/Services';

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import { createSerialQueue } from '../../async/serialQueue';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
 import type { NotificationPermission, ScheduledNotification } from '../../services/Notifications';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Observable } from '../../store/Observable';
 import { selectCouple } from '../../store/selectors';
-import { createSerialQueue } from '../../store/serialQueue';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
 import type { RuntimeCore } from '../runtimeCore';
 import { listOverdueNotifications, reconcileNotifications } from './reconcileNotifications';
 import { buildReminderNotifications } from './reminderNotifications';

@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { createSerialQueue } from '../../async/serialQueue';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
+import { yieldToEventLoop } from '../../async/yieldToEventLoop';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { WidgetSnapshot, WidgetTimelineEntry } from '../../services/Widgets';
 import { selectIsPremium } from '../../store/selectors';
-import { createSerialQueue } from '../../store/serialQueue';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
-import { yieldToEventLoop } from '../../store/yieldToEventLoop';
 import type { RuntimeCore } from '../runtimeCore';
 import { buildWidgetSnapshot, generateWidgetTimeline } from './widgetSnapshot';
 import { selectWidgetSources } from './widgetSources';

@@ -4,10 +4,10 @@ import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
 import { buildNoteData } from '../../../test/partnerBuilders';
+import { MAX_RETRY_DELAY_MS } from '../../async/backoff';
 import { NOTE_TTL_MS } from '../../domain/expiry';
-import { MAX_RETRY_DELAY_MS } from '../backoff';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,15 +1,15 @@
 import { ServerError, type ServerErrorCode } from '../../../contract/ServerError';
+import { createRetryingTask } from '../../async/retryingTask';
+import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
+import { withTimeout } from '../../async/withTimeout';
 import { isRemovable } from '../../domain/expiry';
 import type { Backend } from '../../services/Backend';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Row } from '../../store/rowStorage';
-import { combineUnsubscribes, observeInputs } from '../../store/subscriptions';
 import { isMemberOf } from '../membership';
 import { requireBackend } from '../requireBackend';
-import { createRetryingTask } from '../retryingTask';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../session/uploader';
 import type { SyncContext } from '../SyncContext';
-import { withTimeout } from '../withTimeout';
 import { isPairDeletion, type QueuedCall } from './callQueue';
 
 /** Refusals that a retry cannot change. Keeping such a call would block the calls behind it. */

@@ -1,6 +1,5 @@
 import { INVITE_TTL_MS } from '../../../contract/limits';
 import { buildMomentData } from '../../../test/builders';
-import { createFakeServer } from '../../../test/fakes/fakeBackend';
 import {
   createPairedRuntimes,
   openInvitation,
@@ -8,7 +7,8 @@ import {
   START_DATE,
   startDevice,
   waitUntilSynced,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
+import { createFakeServer } from '../../../test/fakes/fakeBackend';
 import { selectCouple, selectPartnerName } from '../../store/selectors';
 
 async function startInvitation() {

@@ -1,3 +1,4 @@
+import { withTimeout } from '../../async/withTimeout';
 import { createPairingCode, PAIRING_CODE_LENGTH, parsePairingCode } from '../../domain/pairingCode';
 import { COUPLE_RECORD_ID } from '../../domain/records';
 import type { Backend } from '../../services/Backend';
@@ -6,7 +7,6 @@ import type { PairCipher } from '../encryption';
 import { leavePair } from '../membership';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../session/uploader';
 import type { SyncContext } from '../SyncContext';
-import { withTimeout } from '../withTimeout';
 import { attemptPairing, type PairingOptions, type PairingResult } from './pairingAttempt';
 
 /** A joiner needs these two records even if the creator's device never connects again. */

@@ -1,13 +1,13 @@
 import { buildPlanData } from '../../../test/builders';
-import { exportBytes, importBytes } from '../../../test/exportFiles';
-import { createFakeServer, type FakeServer } from '../../../test/fakes/fakeBackend';
 import {
   createPairedRuntimes,
   pairDevices,
   startDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
+import { exportBytes, importBytes } from '../../../test/exportFiles';
+import { createFakeServer, type FakeServer } from '../../../test/fakes/fakeBackend';
 import { createPlan, isPlanOwner } from '../../store/planActions';
 import { isOwnDevice } from '../../store/selectors';
 

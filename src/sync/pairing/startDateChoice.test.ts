@@ -1,10 +1,10 @@
-import { createFakeClock } from '../../../test/fakes/fakeClock';
 import {
   createPairedRuntimes,
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
+import { createFakeClock } from '../../../test/fakes/fakeClock';
 import { selectCouple } from '../../store/selectors';
 import { selectConflictingStartDate } from './startDateChoice';
 

@@ -1,5 +1,4 @@
 import { buildMomentData, DEVICE_ID } from '../../../test/builders';
-import { createFakeServer } from '../../../test/fakes/fakeBackend';
 import {
   createPairedRuntimes,
   openInvitation,
@@ -7,7 +6,8 @@ import {
   restartDevice,
   startDevice,
   waitUntilSynced,
-} from '../../../test/fakes/pairedRuntimes';
+} from '../../../test/devices/pairedRuntimes';
+import { createFakeServer } from '../../../test/fakes/fakeBackend';
 import { COUPLE_RECORD_ID } from '../../domain/records';
 import { selectOwnName } from '../../store/selectors';
 

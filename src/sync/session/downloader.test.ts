@@ -4,10 +4,10 @@ import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
-import { setOnline } from '../../../test/fakes/partnerDevices';
+} from '../../../test/devices/pairedRuntimes';
+import { setOnline } from '../../../test/devices/partnerDevices';
+import { MAX_RETRY_DELAY_MS } from '../../async/backoff';
 import { DAY_MS, MINUTE_MS } from '../../domain/durations';
-import { MAX_RETRY_DELAY_MS } from '../backoff';
 
 afterEach(() => jest.useRealTimers());
 

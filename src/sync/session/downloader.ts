@@ -1,13 +1,13 @@
+import { subscribeWithRetry } from '../../async/subscribeWithRetry';
+import { yieldToEventLoop } from '../../async/yieldToEventLoop';
 import { isLiveRecord, type RecordVersion } from '../../domain/records';
+import { splitIntoChunks } from '../../domain/splitIntoChunks';
 import type { RecordDocument } from '../../services/SyncTransport';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { yieldToEventLoop } from '../../store/yieldToEventLoop';
 import { isMemberOf, updateMembership } from '../membership';
 import { mergeRecord } from '../merge';
 import { applyPartnerProfile } from '../pairing/partnerIdentity';
 import { adoptStartDateUnlessConflicting, holdPartnerCouple } from '../pairing/startDateChoice';
-import { splitIntoChunks } from '../splitIntoChunks';
-import { subscribeWithRetry } from '../subscribeWithRetry';
 import type { SessionContext } from '../SyncContext';
 import { advanceCursor, getResumeTimeMs } from './cursor';
 

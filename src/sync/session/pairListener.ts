@@ -1,7 +1,7 @@
 import type { PairDocument } from '../../../contract/pair';
+import { subscribeWithRetry } from '../../async/subscribeWithRetry';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { endMembership, updateMembership } from '../membership';
-import { subscribeWithRetry } from '../subscribeWithRetry';
 import type { SessionContext } from '../SyncContext';
 
 /** Only a server snapshot ends a membership here. A permission error alone keeps all state. */

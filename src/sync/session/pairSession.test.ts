@@ -5,8 +5,8 @@ import {
   restartDevice,
   waitUntilSynced,
   type FakeDevice,
-} from '../../../test/fakes/pairedRuntimes';
-import { MAX_RETRY_DELAY_MS } from '../backoff';
+} from '../../../test/devices/pairedRuntimes';
+import { MAX_RETRY_DELAY_MS } from '../../async/backoff';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,11 +1,11 @@
+import { restartOnChange } from '../../async/restartOnChange';
+import { createRetryingTask } from '../../async/retryingTask';
+import { combineUnsubscribes } from '../../async/subscriptions';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Membership } from '../../store/pairingState';
-import { combineUnsubscribes } from '../../store/subscriptions';
 import { isMemberOf, leavePair } from '../membership';
 import { loadPairCipher } from '../pairing/pairSecrets';
 import { requireBackend } from '../requireBackend';
-import { restartOnChange } from '../restartOnChange';
-import { createRetryingTask } from '../retryingTask';
 import type { SessionContext, SyncContext } from '../SyncContext';
 import { DISCONNECTED_STATUS } from '../syncStatus';
 import { startDownloader } from './downloader';

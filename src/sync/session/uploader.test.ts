@@ -3,8 +3,8 @@ import {
   createPairedRuntimes,
   restartDevice,
   waitUntilSynced,
-} from '../../../test/fakes/pairedRuntimes';
-import { MAX_RETRY_DELAY_MS } from '../backoff';
+} from '../../../test/devices/pairedRuntimes';
+import { MAX_RETRY_DELAY_MS } from '../../async/backoff';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from './uploader';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,11 +1,11 @@
+import { createRetryingTask } from '../../async/retryingTask';
+import { combineUnsubscribes } from '../../async/subscriptions';
+import { withTimeout } from '../../async/withTimeout';
 import { SECOND_MS } from '../../domain/durations';
 import type { RecordVersion } from '../../domain/records';
+import { splitIntoChunks } from '../../domain/splitIntoChunks';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { combineUnsubscribes } from '../../store/subscriptions';
-import { createRetryingTask } from '../retryingTask';
-import { splitIntoChunks } from '../splitIntoChunks';
 import type { SessionContext } from '../SyncContext';
-import { withTimeout } from '../withTimeout';
 import { acknowledgeRecords, getQueuedRecord, listQueuedIds } from './uploadQueue';
 
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 20 * SECOND_MS;

@@ -1,8 +1,8 @@
 import type { Services } from '../services/Services';
 import type { SnapshotObserver } from '../services/SyncTransport';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { createSerialQueue } from '../store/serialQueue';
 import { getRetryDelayMs } from './backoff';
+import { createSerialQueue } from './serialQueue';
 
 /**
  * Passes snapshots to `handleSnapshot` one at a time, in order. After a listener error or a

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { observeInputs } from '../store/subscriptions';
+import { observeInputs } from './subscriptions';
 
 /**
  * Keeps one process running for the current result of `selectInputs`, and none while that result is

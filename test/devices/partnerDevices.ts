@@ -1,6 +1,6 @@
-import { createFakeClock } from './fakeClock';
+import { createFakeClock } from '../fakes/fakeClock';
+import { grantPremium } from '../fakes/premiumGrant';
 import { createPairedRuntimes, waitUntilSynced, type FakeDevice } from './pairedRuntimes';
-import { grantPremium } from './premiumGrant';
 
 /** Pairs Mia in Berlin (12:00) with Ren in Tokyo (20:00). Both allow notifications. */
 export async function pairMiaAndRen({ isPremium = false } = {}) {

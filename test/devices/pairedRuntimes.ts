@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Services } from '../../src/services/Services';
 import { completeOnboarding } from '../../src/store/coupleActions';
+import { createFakeServer, type FakeServer } from '../fakes/fakeBackend';
+import { createFakeServices } from '../fakes/fakeServices';
 import { startRuntime } from '../startRuntime';
-import { createFakeServer, type FakeServer } from './fakeBackend';
-import { createFakeServices } from './fakeServices';
 
 export const START_DATE = '2024-05-02';
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createFakeBilling, type FakeBillingSettings } from '../../dev/fakes/fakeBilling';
-import { createFakeServer } from './fakeBackend';
-import { createFakeServices } from './fakeServices';
+import { createFakeServer } from '../fakes/fakeBackend';
+import { createFakeServices } from '../fakes/fakeServices';
 import { startDevice } from './pairedRuntimes';
 
 /** Starts a device that has the fake store and the clock of `server`. */

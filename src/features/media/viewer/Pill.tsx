@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     overflow: 'hidden',
   },

@@ -1,5 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro's inline requires do not defer
-   a default import, so importing the files would evaluate all eight on first use. */
 import type { Language } from '../domain/languages';
 import { getTimeZoneCity } from '../domain/timeZones';
 import type { PlaceNames } from '../domain/timeZoneSearch';

@@ -71,6 +71,7 @@ export const Timeline = memo(function Timeline({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={250}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
       renderItem={renderItem}

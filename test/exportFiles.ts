@@ -1,6 +1,6 @@
-import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { strFromU8, strToU8, unzipSync } from 'fflate';
 import type { Exporter } from '../src/runtime/backup/exporterIdentity';
 
 /** Mia's export: every record type, a private plan, and a snap that she kept. Ren is her partner. */

@@ -1,5 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro's inline requires do not defer
-   a default import, so importing the files would evaluate all nine at start. */
 import type { Language } from '../domain/languages';
 import type english from './locales/en.json';
 
@@ -11,6 +9,7 @@ export interface Catalogue {
   widgets: Pick<EnglishCatalogue['widgets'], 'picker'>;
 }
 
+/** Metro's inline requires do not defer a default import, which would evaluate all nine at start. */
 const CATALOGUE_LOADERS: Record<Language, () => Catalogue> = {
   en: () => require('./locales/en.json') as Catalogue,
   pl: () => require('./locales/pl.json') as Catalogue,

@@ -2,6 +2,7 @@ import type { Language } from '../domain/languages';
 import { getTimeZoneCity } from '../domain/timeZones';
 import type { PlaceNames } from '../domain/timeZoneSearch';
 
+/** Unlike a default import, `require` evaluates only the active language's file. */
 const PLACE_NAME_GETTERS: Record<Language, () => PlaceNames> = {
   en: () => ({ cities: {}, countries: {} }),
   de: () => require('./placeNames/de.json') as PlaceNames,

@@ -58,7 +58,7 @@ test('partner in the same time zone, scrolled to the end', async ({ openPair }) 
 
   await device.page.getByText('Latest moment').evaluate((label) => label.scrollIntoView());
 
-  await expect(device.page.getByText('Send some love')).toBeVisible();
+  await expect(device.page.getByText('Send love')).toBeVisible();
   await captureScreen(device, 'paired-scrolled');
 });
 

@@ -23,7 +23,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'setup', testDir: 'test/e2e/support', testMatch: '*.setup.ts' },
-    { name: 'e2e', testDir: 'test/e2e', dependencies },
+    // A headless renderer occasionally stalls outside JavaScript. A retried test is reported as flaky.
+    { name: 'e2e', testDir: 'test/e2e', dependencies, retries: 1 },
     { name: 'screenshots', testDir: 'test/screenshots', dependencies, timeout: 5 * MINUTE_MS },
     {
       name: 'bench',

@@ -23,8 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'setup', testDir: 'test/e2e/support', testMatch: '*.setup.ts' },
-    // A headless renderer occasionally stalls outside JavaScript. A retried test is reported as flaky.
-    { name: 'e2e', testDir: 'test/e2e', dependencies, retries: 1 },
+    { name: 'e2e', testDir: 'test/e2e', dependencies },
     { name: 'screenshots', testDir: 'test/screenshots', dependencies, timeout: 5 * MINUTE_MS },
     {
       name: 'bench',

@@ -1,4 +1,4 @@
-import { chooseImportFile } from '../e2e/support/backupSteps';
+import { chooseImportFile, exportStory } from '../e2e/support/backupSteps';
 import { EXPORT_PATH } from '../exportFiles';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
@@ -29,4 +29,9 @@ test('import, then export', async ({ openDevice }) => {
   await device.navigateTo('/export');
   await expect(page.getByRole('heading', { name: 'In this export' })).toBeVisible();
   await captureScreen(device, 'export');
+
+  await page.evaluate(() => window.twoglow.runtime.services.keyStore.deleteSecret('deviceKey'));
+  await exportStory(page);
+  await expect(page.getByText('so they aren’t in the export')).toBeVisible();
+  await captureScreen(device, 'export-incomplete');
 });

@@ -16,6 +16,16 @@ export async function listOverdueNotifications(
   );
 }
 
+/** A force stop on Android cancels the alarms, while the notifications stay listed as scheduled. */
+export async function rescheduleUpcomingNotifications(
+  notifications: Notifications,
+  nowMs: number,
+): Promise<void> {
+  for (const notification of await notifications.listScheduledNotifications()) {
+    if (notification.fireAt > nowMs) await notifications.scheduleNotification(notification);
+  }
+}
+
 /** Makes the device's scheduled notifications equal to `expected`, changing only what differs. */
 export async function reconcileNotifications(
   notifications: Notifications,

@@ -58,14 +58,15 @@ describe('schedule', () => {
     expect(services.notifications.changedIds).toEqual([`${planId}:twoWeeks`, `${planId}:morning`]);
   });
 
-  it('reschedules nothing after a restart', async () => {
+  it('reschedules each reminder once after a restart, which may follow a force stop', async () => {
     const { runtime, services } = await startWithReminders();
+    const scheduled = await services.notifications.listScheduledNotifications();
     runtime.stopRuntime();
 
     await startRuntime(services);
     await runDebouncedRefresh();
 
-    expect(services.notifications.changedIds).toEqual([]);
+    expect(services.notifications.changedIds).toEqual(scheduled.map(({ id }) => id));
   });
 
   it('follows a date that the partner changed', async () => {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { memoizeAsync } from '../../async/memoizeAsync';
 import { createSerialQueue } from '../../async/serialQueue';
 import { combineUnsubscribes, observeInputs } from '../../async/subscriptions';
 import type { NotificationPermission, ScheduledNotification } from '../../services/Notifications';
@@ -6,7 +7,11 @@ import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Observable } from '../../store/Observable';
 import { selectCouple } from '../../store/selectors';
 import type { RuntimeCore } from '../runtimeCore';
-import { listOverdueNotifications, reconcileNotifications } from './reconcileNotifications';
+import {
+  listOverdueNotifications,
+  reconcileNotifications,
+  rescheduleUpcomingNotifications,
+} from './reconcileNotifications';
 import { buildReminderNotifications } from './reminderNotifications';
 
 /** Lets a save render first, and merges a burst of synced records into one refresh. */
@@ -32,6 +37,9 @@ export function createReminders(core: RuntimeCore): Reminders {
   const { notifications, clock, lifecycle, logger } = core.services;
   const permission = createStore<NotificationPermission | null>(() => null);
   const runSerially = createSerialQueue();
+  const restoreAlarmsOnce = memoizeAsync(() =>
+    rescheduleUpcomingNotifications(notifications, clock.getNowMs()),
+  );
 
   function configureChannels(): Promise<void> {
     return notifications.configureChannels({
@@ -51,6 +59,7 @@ export function createReminders(core: RuntimeCore): Reminders {
     permission.setState(await notifications.getPermission());
     const isActive =
       permission.getState() === 'granted' && store.settings.getState().areRemindersEnabled;
+    if (isActive) await restoreAlarmsOnce();
     await reconcileNotifications(notifications, isActive ? await listExpectedNotifications() : []);
   }
 

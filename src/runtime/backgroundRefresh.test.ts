@@ -6,7 +6,8 @@ import {
   setForeground,
   setOnline,
 } from '../../test/devices/partnerDevices';
-import { startOnboardedRuntime } from '../../test/startRuntime';
+import { createFakeServices } from '../../test/fakes/fakeServices';
+import { startOnboardedRuntime, startRuntime } from '../../test/startRuntime';
 import { HOUR_MS } from '../domain/durations';
 import { runBackgroundRefresh } from './backgroundRefresh';
 
@@ -17,28 +18,37 @@ async function pairWithRenInBackground() {
 }
 
 describe('the registration', () => {
-  it('is absent without a pair', async () => {
-    const { services } = await startOnboardedRuntime();
+  it('is absent before onboarding', async () => {
+    const { services } = await startRuntime();
 
     expect(services.backgroundScheduler.isRegistered).toBe(false);
   });
 
-  it('is present while paired', async () => {
-    const { mia } = await pairMiaAndRen();
+  it('is present without a pair', async () => {
+    const { services } = await startOnboardedRuntime();
 
-    expect(mia.services.backgroundScheduler.isRegistered).toBe(true);
+    expect(services.backgroundScheduler.isRegistered).toBe(true);
   });
 
-  it('is removed on unpairing', async () => {
-    const { mia } = await pairMiaAndRen();
+  it('is removed when all data is deleted', async () => {
+    const { runtime, services } = await startOnboardedRuntime();
 
-    await mia.runtime.sync.pairing.leavePair();
+    await runtime.deleteAllData();
 
-    expect(mia.services.backgroundScheduler.isRegistered).toBe(false);
+    expect(services.backgroundScheduler.isRegistered).toBe(false);
   });
 });
 
 describe('runBackgroundRefresh', () => {
+  it('does not load the backend without a pair', async () => {
+    const loadBackend = jest.fn();
+    const { runtime } = await startOnboardedRuntime(createFakeServices({ loadBackend }));
+
+    await runBackgroundRefresh(runtime);
+
+    expect(loadBackend).not.toHaveBeenCalled();
+  });
+
   it('notifies of the sender and the kind, without the text', async () => {
     const { mia, ren, notifications } = await pairWithRenInBackground();
     await deliverNote(mia);

@@ -1,7 +1,7 @@
 import { createRetryingTask } from '../async/retryingTask';
 import { combineUnsubscribes, observeInputs } from '../async/subscriptions';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { selectIsPaired } from '../store/selectors';
+import { selectIsOnboarded } from '../store/selectors';
 import type { SyncClient } from '../sync/syncClient';
 import type { EventNotifier } from './events/eventNotifier';
 import type { Premium } from './premium/premium';
@@ -18,17 +18,17 @@ interface BackgroundRuntime extends RuntimeCore {
   widgets: WidgetUpdater;
 }
 
-/** Keeps the background task registered exactly while the device is paired. */
+/** Also registers the task without a pair, because widgets and reminders need renewing. */
 export function startBackgroundRegistration({ services, store }: RuntimeCore): Unsubscribe {
   const { backgroundScheduler } = services;
   const task = createRetryingTask(services, 'register the background task', () =>
-    selectIsPaired(store)
+    selectIsOnboarded(store)
       ? backgroundScheduler.registerTask()
       : backgroundScheduler.unregisterTask(),
   );
   return combineUnsubscribes([
     task.stopTask,
-    observeInputs([store.pairing], () => selectIsPaired(store), task.requestRun),
+    observeInputs([store.records], () => selectIsOnboarded(store), task.requestRun),
   ]);
 }
 

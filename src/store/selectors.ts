@@ -8,6 +8,10 @@ export function selectCouple(store: AppStore): CoupleData | null {
   return store.records.getRecord('couple', COUPLE_RECORD_ID)?.data ?? null;
 }
 
+export function selectIsOnboarded(store: AppStore): boolean {
+  return selectCouple(store) !== null;
+}
+
 export function selectOwnProfile(store: AppStore): Profile | null {
   return store.records.getRecord('profile', store.getDeviceId());
 }

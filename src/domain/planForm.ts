@@ -45,16 +45,3 @@ export function buildPlanFields(values: PlanFormValues): PlanFields {
   const at = resolveFormTime(values).toISO({ suppressMilliseconds: true });
   return { kind, title, emoji, shared, tz, at };
 }
-
-/** Saving only these keeps what the partner changed in other fields while the form was open. */
-export function getChangedFields(
-  initialValues: PlanFormValues,
-  values: PlanFormValues,
-): Partial<PlanFields> {
-  const initialFields: Record<string, unknown> = buildPlanFields(initialValues);
-  return Object.fromEntries(
-    Object.entries(buildPlanFields(values)).filter(
-      ([name, value]) => value !== initialFields[name],
-    ),
-  );
-}

@@ -1,15 +1,18 @@
+import { getChangedFields } from '../domain/changedFields';
+import type { Moment } from '../domain/records';
 import type { MomentFormValues } from '../domain/storyTimeline';
 import type { AppStore } from './appStore';
 
-/** Updates the moment `momentId`, or creates one if it is `undefined`. Returns the moment's id. */
+/** Updates the fields that differ from `initialMoment`, or creates a moment. Returns its id. */
 export async function saveMoment(
   store: AppStore,
-  momentId: string | undefined,
+  initialMoment: Moment | undefined,
   values: MomentFormValues,
 ): Promise<string> {
-  if (momentId === undefined) {
+  if (initialMoment === undefined) {
     return store.createRecord('moment', { ...values, createdBy: store.getDeviceId() });
   }
-  await store.updateRecord('moment', momentId, values);
-  return momentId;
+  const { id, data } = initialMoment;
+  await store.updateRecord('moment', id, getChangedFields(data, values));
+  return id;
 }

@@ -14,7 +14,7 @@ import { MomentActions } from './MomentActions';
 import { MOMENT_EMOJI, MomentFields } from './MomentFields';
 
 interface MomentSheetProps {
-  /** The moment to edit. Without it, the sheet adds one. */
+  /** The version that the form starts from. Without it, the sheet adds a moment. */
   moment?: Moment;
   initialValues?: Partial<MomentFormValues>;
   /** Called before `onClose`. */
@@ -31,7 +31,7 @@ export function MomentSheet({ moment, initialValues, onSaved, onClose }: MomentS
     resolver: zodResolver(momentFormSchema),
     defaultValues: { title, date, emoji },
   });
-  const saveForm = useAction((values: MomentFormValues) => saveMoment(store, moment?.id, values), {
+  const saveForm = useAction((values: MomentFormValues) => saveMoment(store, moment, values), {
     onSuccess: (momentId) => {
       playHaptic('success');
       onSaved?.(momentId);

@@ -52,14 +52,42 @@ describe('the timeline', () => {
 
     expect(screen.getByText('Add your first moment')).toBeOnTheScreen();
   });
+});
 
-  it('opens the moment of the momentId parameter', async () => {
+describe('the momentId parameter', () => {
+  async function renderLinkedMoment() {
     const { runtime, store } = await startOnboardedRuntime();
     const momentId = await store.createRecord('moment', buildMomentData());
-
     await renderApp(runtime, `/story?momentId=${momentId}`);
+    return { store, momentId };
+  }
+
+  it('opens its moment', async () => {
+    await renderLinkedMoment();
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('First trip');
+  });
+
+  it('keeps a date that changed while the title was edited', async () => {
+    const { store, momentId } = await renderLinkedMoment();
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Lisbon');
+    await act(() => store.updateRecord('moment', momentId, { date: '2025-03-01' }));
+
+    await pressButton('Save');
+
+    expect(store.records.getRecord('moment', momentId)?.data).toMatchObject({
+      title: 'Lisbon',
+      date: '2025-03-01',
+    });
+  });
+
+  it('keeps the input when the moment is deleted', async () => {
+    const { store, momentId } = await renderLinkedMoment();
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Lisbon');
+
+    await act(() => store.deleteRecord(momentId));
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lisbon');
   });
 });
 

@@ -1,12 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Moment } from '../../domain/records';
-import { useRecord } from '../../hooks/useAppStore';
+import { useAreRecordsLoaded } from '../../hooks/useAppStore';
+import { useRuntime } from '../../hooks/useRuntime';
 
-/** Tracks the moment in the edit sheet, which a tap or the route's `momentId` selects. */
+/**
+ * Tracks the moment in the edit sheet, which a tap or the route's `momentId` selects. It keeps the
+ * selected version, so the partner's edit or deletion does not discard the input.
+ */
 export function useEditedMoment() {
+  const { records } = useRuntime().store;
   const { momentId } = useLocalSearchParams<{ momentId?: string }>();
-  const linkedMoment = useRecord('moment', momentId);
+  const isLoaded = useAreRecordsLoaded();
+  const linkedMoment = useMemo(
+    () => (isLoaded && momentId !== undefined ? records.getRecord('moment', momentId) : null),
+    [records, isLoaded, momentId],
+  );
   const [tappedMoment, setTappedMoment] = useState<Moment | null>(null);
 
   function stopEditing(): void {

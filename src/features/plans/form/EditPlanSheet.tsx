@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  buildFormValues,
-  buildPlanFields,
-  getChangedFields,
-  type PlanFormValues,
-} from '../../../domain/planForm';
+import { getChangedFields } from '../../../domain/changedFields';
+import { buildFormValues, buildPlanFields, type PlanFormValues } from '../../../domain/planForm';
 import type { Plan } from '../../../domain/records';
 import { useRecord } from '../../../hooks/useAppStore';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -29,9 +25,10 @@ export function EditPlanSheet({ plan, onSaved, onClose }: EditPlanSheetProps) {
   const isRemoved = useRecord('plan', plan.id) === null && !isUpdating;
 
   async function saveChanges(values: PlanFormValues): Promise<void> {
+    const fields = getChangedFields(buildPlanFields(initialValues), buildPlanFields(values));
     setIsUpdating(true);
     try {
-      onSaved(await updatePlan(store, plan.id, getChangedFields(initialValues, values)));
+      onSaved(await updatePlan(store, plan.id, fields));
     } catch (error) {
       setIsUpdating(false);
       throw error;

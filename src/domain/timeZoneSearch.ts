@@ -1,6 +1,6 @@
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import { compareStrings } from './compareStrings';
-import { getTimeZoneCity } from './timeZones';
+import { getTimeZoneCity, listTimeZoneCities } from './timeZones';
 
 /** The names that differ from English. */
 export interface PlaceNames {
@@ -10,8 +10,29 @@ export interface PlaceNames {
   countries: Partial<Record<string, string>>;
 }
 
-/** The outputs of `foldText` for one name. */
-type SearchKeys = [translated: string, english: string];
+/** Common names that neither tzdb nor CLDR lists, in any language, by ISO 3166 code. */
+const COUNTRY_ALIASES: Partial<Record<string, string[]>> = {
+  AE: ['UAE', '阿联酋'],
+  CZ: ['Czech Republic'],
+  GB: [
+    'UK',
+    'Great Britain',
+    'England',
+    'Scotland',
+    'Wales',
+    'Англия',
+    'Anglia',
+    'Inglaterra',
+    'Angleterre',
+  ],
+  KR: ['Korea', 'Южная Корея', '한국'],
+  NL: ['Netherlands', 'Holland', 'Голландия'],
+  TR: ['Türkiye'],
+  US: ['US', 'USA', 'America', 'США', 'Америка', 'EE. UU.', 'EEUU'],
+};
+
+/** The outputs of `foldText` for the names of one city or country. */
+type SearchKeys = [displayed: string, ...others: string[]];
 
 export interface CityOption {
   timeZone: string;
@@ -23,36 +44,38 @@ export interface CityOption {
   countryKeys: SearchKeys;
 }
 
-/** Removes case, accents and punctuation, so that "lodz" matches "Łódź". */
+/** Removes case, accents and punctuation, so that "lodz" matches "Łódź" and "St." matches "Saint". */
 function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f.,'‘’]/g, '')
+    .replace(/[\u0300-\u036f.'‘’]/g, '')
     .replace(/ł/g, 'l')
-    .replace(/[\s-]+/g, ' ')
+    .replace(/[\s,、-]+/g, ' ')
+    .replace(/\bst /g, 'saint ')
     .trim();
+}
+
+function buildSearchKeys(displayedName: string, otherNames: string[]): SearchKeys {
+  return [foldText(displayedName), ...otherNames.map(foldText)];
 }
 
 function listZoneCities(zone: RawTimeZone, names: PlaceNames): CityOption[] {
   const country = names.countries[zone.countryCode] ?? zone.countryName;
-  const countryKeys: SearchKeys = [foldText(country), foldText(zone.countryName)];
+  const countryAliases = COUNTRY_ALIASES[zone.countryCode] ?? [];
+  const countryKeys = buildSearchKeys(country, [zone.countryName, ...countryAliases]);
   const zoneCity = getTimeZoneCity(zone.name);
   // tzdb may spell the zone's own city differently: "New York City", "São Paulo".
-  const otherCities = zone.mainCities.filter(
-    (name) => name !== '' && !foldText(name).startsWith(foldText(zoneCity)),
-  );
+  const zoneCityAliases = [
+    ...listTimeZoneCities(zone.name),
+    ...zone.mainCities.filter((name) => foldText(name).startsWith(foldText(zoneCity))),
+  ];
+  const otherCities = zone.mainCities.filter((name) => name && !zoneCityAliases.includes(name));
   return [zoneCity, ...new Set(otherCities)].map((englishName) => {
     const city = names.cities[englishName] ?? englishName;
-    const cityKeys: SearchKeys = [foldText(city), foldText(englishName)];
-    return {
-      timeZone: zone.name,
-      city,
-      isZoneCity: englishName === zoneCity,
-      country,
-      cityKeys,
-      countryKeys,
-    };
+    const isZoneCity = englishName === zoneCity;
+    const cityKeys = buildSearchKeys(city, isZoneCity ? zoneCityAliases : [englishName]);
+    return { timeZone: zone.name, city, isZoneCity, country, cityKeys, countryKeys };
   });
 }
 
@@ -75,17 +98,19 @@ export function listDefaultOptions(
   return [...new Set([...preferred, ...sorted])];
 }
 
-/** Lists the cities that start with `query`, then those of such countries, then other matches. */
+/** Lists the closest matches first. The last match each word, as "Tokyo, Japan" does. */
 export function searchCityOptions(options: readonly CityOption[], query: string): CityOption[] {
   const key = foldText(query);
+  const words = key.split(' ');
   const startsWithKey = (name: string) => name.startsWith(key);
-  const includesKey = (name: string) => name.includes(key);
+  const includesWords = (text: string) => words.every((word) => text.includes(word));
   return [
     ...new Set([
+      ...options.filter(({ countryKeys }) => countryKeys.includes(key)),
       ...options.filter(({ cityKeys }) => cityKeys.some(startsWithKey)),
       ...options.filter(({ countryKeys }) => countryKeys.some(startsWithKey)),
       ...options.filter(({ cityKeys, countryKeys }) =>
-        [...cityKeys, ...countryKeys].some(includesKey),
+        includesWords([...cityKeys, ...countryKeys].join(' ')),
       ),
     ]),
   ];

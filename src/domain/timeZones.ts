@@ -35,10 +35,16 @@ export function findSupportedTimeZone(timeZone: string): string | null {
   return listZoneNames(timeZone).find((name) => IANAZone.create(name).isValid) ?? null;
 }
 
+/** The current name is first: "Kyiv" and "Kiev" for either name of that zone. */
+export function listTimeZoneCities(timeZone: string): string[] {
+  return listZoneNames(timeZone).map((name) =>
+    name.slice(name.lastIndexOf('/') + 1).replace(/_/g, ' '),
+  );
+}
+
 /** For example "New York" for `America/New_York`. */
 export function getTimeZoneCity(timeZone: string): string {
-  const [currentName = timeZone] = listZoneNames(timeZone);
-  return currentName.slice(currentName.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  return listTimeZoneCities(timeZone)[0] ?? timeZone;
 }
 
 /** Returns `null` when `timeZone` is unsupported, or shows the same time as `localTime`. */

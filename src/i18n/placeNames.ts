@@ -1,9 +1,13 @@
 import type { Language } from '../domain/languages';
 import { getTimeZoneCity } from '../domain/timeZones';
 import type { PlaceNames } from '../domain/timeZoneSearch';
+import majorCities from './majorCities.json';
 
-/** Unlike a default import, `require` evaluates only the active language's file. */
-const PLACE_NAME_GETTERS: Record<Language, () => PlaceNames> = {
+/**
+ * dev/scripts/generatePlaceNames.ts generates the files. Unlike a default import, `require`
+ * evaluates only the active language's.
+ */
+const CLDR_NAME_GETTERS: Record<Language, () => PlaceNames> = {
   en: () => ({ cities: {}, countries: {} }),
   de: () => require('./placeNames/de.json') as PlaceNames,
   es: () => require('./placeNames/es.json') as PlaceNames,
@@ -15,12 +19,13 @@ const PLACE_NAME_GETTERS: Record<Language, () => PlaceNames> = {
   'zh-Hans': () => require('./placeNames/zh-Hans.json') as PlaceNames,
 };
 
-/** dev/scripts/generatePlaceNames.ts generates the data. */
+/** CLDR names only the city of each zone, so `majorCities` adds others, such as Beijing. */
 export function getPlaceNames(language: Language): PlaceNames {
-  return PLACE_NAME_GETTERS[language]();
+  const { cities, countries } = CLDR_NAME_GETTERS[language]();
+  return { cities: { ...majorCities[language], ...cities }, countries };
 }
 
 export function getCityName(timeZone: string, language: Language): string {
   const englishName = getTimeZoneCity(timeZone);
-  return getPlaceNames(language).cities[englishName] ?? englishName;
+  return CLDR_NAME_GETTERS[language]().cities[englishName] ?? englishName;
 }

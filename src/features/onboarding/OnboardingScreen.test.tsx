@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-import { startRuntime } from '../../../test/startRuntime';
+import { startOnboardedRuntime, startRuntime } from '../../../test/startRuntime';
 import { selectCouple, selectOwnName, selectPartnerName } from '../../store/selectors';
 
 async function renderOnboarding(languageTag = 'en-GB') {
@@ -30,6 +30,15 @@ it('saves the start date and the trimmed names', async () => {
 
   expect(selectCouple(store)).toEqual({ startDate: '2027-01-02', includesToday: false });
   expect([selectOwnName(store), selectPartnerName(store)]).toEqual(['Mia', 'Ren']);
+});
+
+it('prefills the own name for a new story', async () => {
+  const { runtime } = await startOnboardedRuntime();
+  await runtime.sync.pairing.startNewStory();
+
+  await renderApp(runtime);
+
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Mia');
 });
 
 it('reports a missing date on submit', async () => {

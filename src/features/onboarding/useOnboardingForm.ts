@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useLanguage } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { completeOnboarding } from '../../store/coupleActions';
+import { selectOwnName } from '../../store/selectors';
 
 /** Saving the couple ends onboarding: the root layout then shows the tabs. */
 export function useOnboardingForm() {
@@ -17,7 +18,7 @@ export function useOnboardingForm() {
     defaultValues: {
       startDate: '',
       includesToday: includesTodayByDefault,
-      ownName: '',
+      ownName: selectOwnName(store),
       partnerName: '',
     },
   });

@@ -30,20 +30,30 @@ test('a link that cold-starts a fresh install syncs the story', async ({ openDev
   await expect(ren.page.getByRole('button', { name: /^First trip/ })).toBeVisible();
 });
 
-test('a link to the running app reports each failure', async ({ openDevice }) => {
+test('a link with the own code is refused by the running app', async ({ openDevice }) => {
   const device = await openDevice({ data: 'couple', path: '/invite' });
-  const alert = device.page.getByRole('alert');
 
   await device.openLink(`twoglow://pair#${await readInvitationCode(device)}`);
   await getButton(device.page, 'Join').tap();
-  await expect(alert).toContainText('That’s your own code');
+
+  await expect(device.page.getByRole('alert')).toContainText('That’s your own code');
+});
+
+test('an unknown code is reported', async ({ openDevice }) => {
+  const device = await openDevice({ data: 'couple', path: '/pair' });
 
   await submitCode(device, UNKNOWN_CODE);
-  await expect(alert).toContainText('Code not found');
 
+  await expect(device.page.getByRole('alert')).toContainText('Code not found');
+});
+
+test('joining offline is reported', async ({ openDevice }) => {
+  const device = await openDevice({ data: 'couple', path: '/pair' });
   await device.updateDevSettings({ isOffline: true });
-  await getButton(device.page, 'Join').tap();
-  await expect(alert).toContainText('You’re offline');
+
+  await submitCode(device, UNKNOWN_CODE);
+
+  await expect(device.page.getByRole('alert')).toContainText('You’re offline');
 });
 
 test('unpairing offline notifies the partner later', async ({ openPair }) => {

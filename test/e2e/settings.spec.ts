@@ -2,12 +2,25 @@ import { pickDate } from './support/calendar';
 import { DESIGN_TIME } from './support/deviceOptions';
 import { expect, test } from './support/fixtures';
 
-test('a new start date and "Count today too" change the counter', async ({ openDevice }) => {
+test('a new start date changes the counter', async ({ openDevice }) => {
   const { page } = await openDevice({ data: 'couple', path: '/settings', startTime: DESIGN_TIME });
 
   await page.getByRole('button', { name: /^Start date/ }).click();
   await pickDate(page, '2026-12-30');
   await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: /^10 days together/ })).toBeVisible();
+});
+
+test('"Count today too" adds a day to the counter', async ({ openDevice }) => {
+  const { page } = await openDevice({
+    data: 'couple',
+    path: '/settings',
+    startDate: '2026-12-30',
+    startTime: DESIGN_TIME,
+  });
+
   await page.getByRole('switch', { name: /^Count today too/ }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 

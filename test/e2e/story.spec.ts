@@ -58,12 +58,19 @@ test('a sheet with unsaved input requires confirmation after a closing drag', as
   await expect(titleField).toHaveValue('First snow');
 });
 
-test('a long story scrolls to the moment that was saved', async ({ openDevice }) => {
-  const { page } = await openDevice({ data: 'couple', recordCount: 300, path: '/story' });
+for (const recordCount of [50, 5000]) {
+  test(`a saved moment shows above the tab bar among ${recordCount} records`, async ({
+    openDevice,
+  }) => {
+    const { page } = await openDevice({ data: 'couple', recordCount, path: '/story' });
 
-  await page.getByRole('button', { name: 'Add a moment' }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Pancakes at midnight');
-  await page.getByRole('button', { name: 'Add to Our Story' }).click();
+    await page.getByRole('button', { name: 'Add a moment' }).click();
+    await page.getByRole('textbox', { name: 'Title' }).fill('Pancakes at midnight');
+    await page.getByRole('button', { name: 'Add to Our Story' }).click();
 
-  await expect(page.getByRole('button', { name: /^Pancakes at midnight/ })).toBeInViewport();
-});
+    const row = page.getByRole('button', { name: /^Pancakes at midnight/ });
+    await expect(row).toBeInViewport({ ratio: 1 });
+    const { y, height } = (await row.boundingBox())!;
+    expect(y + height).toBeLessThan((await page.getByRole('tablist').boundingBox())!.y);
+  });
+}

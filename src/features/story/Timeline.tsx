@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { Moment } from '../../domain/records';
@@ -13,6 +13,7 @@ import { TIMELINE_WIDTH, TimelineStrands } from './TimelineStrands';
 
 /** Index 0 is the first year's heading. */
 const FIRST_MOMENT_INDEX = 1;
+const ROW_COUNT_ABOVE_SAVED = 1;
 
 interface TimelineProps extends MomentRowHandlers {
   moments: readonly Moment[];
@@ -29,18 +30,8 @@ export const Timeline = memo(function Timeline({
 }: TimelineProps) {
   const { formatDate } = useFormatter();
   const contentStyle = useListContentStyle();
-  const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const items = useMemo(() => buildTimeline(moments), [moments]);
-
-  // Inside `memo`, React 19.2's `useEffectEvent` would keep the `items` of the first render.
-  const scrolledMomentRef = useRef<Moment | null>(null);
-
-  useEffect(() => {
-    if (!savedMoment || savedMoment === scrolledMomentRef.current) return;
-    scrolledMomentRef.current = savedMoment;
-    const index = items.findIndex((item) => item.id === savedMoment.id);
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }, [items, savedMoment]);
+  const savedIndex = items.findIndex((item) => item.id === savedMoment?.id);
 
   function renderStrands(index: number) {
     return (
@@ -69,7 +60,10 @@ export const Timeline = memo(function Timeline({
 
   return (
     <FlashList
-      ref={listRef}
+      // A save remounts the list, because `scrollToIndex` leaves the last row behind the tab bar,
+      // and can leave rows blank after a long jump.
+      key={savedMoment && `${savedMoment.id}:${savedMoment.updatedAt}`}
+      initialScrollIndex={Math.max(0, savedIndex - ROW_COUNT_ABOVE_SAVED)}
       data={items}
       drawDistance={250}
       keyExtractor={(item) => item.id}

@@ -62,6 +62,8 @@ export function withOfflineBackend(
       ...transport,
       subscribeToPair: suspendWhileOffline(transport.subscribeToPair),
       subscribeToRecords: suspendWhileOffline(transport.subscribeToRecords),
+      countRecords: rejectWhileOffline(transport.countRecords),
+      readRecordPage: rejectWhileOffline(transport.readRecordPage),
       writeRecord: deferWhileOffline(transport.writeRecord),
       deleteRecord: deferWhileOffline(transport.deleteRecord),
     },

@@ -5,10 +5,15 @@ import {
   doc,
   documentId,
   enableNetwork,
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
   onSnapshot,
+  orderBy,
   query,
   serverTimestamp,
   setDoc,
+  startAfter,
   Timestamp,
   where,
   type DocumentSnapshot,
@@ -19,10 +24,18 @@ import { z } from 'zod';
 import { envelopeSchema } from '../../contract/envelope';
 import { pairDocumentSchema, type PairDocument } from '../../contract/pair';
 import { ServerError } from '../../contract/ServerError';
-import type { RecordDocument, SnapshotObserver, SyncTransport } from '../services/SyncTransport';
+import type {
+  RecordDocument,
+  RecordQuery,
+  SnapshotObserver,
+  SyncTransport,
+} from '../services/SyncTransport';
 import type { FirebaseSession } from './firebaseSession';
 import { convertErrors, toServerError } from './serverErrors';
 import { subscribeToQuery } from './subscribeToQuery';
+
+/** The SDK processes all documents of a result in one task, so this bounds that task's duration. */
+export const PAGE_SIZE = 100;
 
 const recordDocumentSchema = envelopeSchema.extend({ syncedAt: z.instanceof(Timestamp) });
 
@@ -32,6 +45,17 @@ export function createFirestoreTransport(
 ): SyncTransport {
   function getRecordCollection(pairId: string) {
     return collection(firestore, 'pairs', pairId, 'records');
+  }
+
+  function buildRecordQuery(pairId: string, { ownerUid, sinceMs }: RecordQuery) {
+    return query(
+      getRecordCollection(pairId),
+      where('syncedAt', '>=', Timestamp.fromMillis(sinceMs)),
+      // A prefix match: U+F8FF sorts after every character of a record id.
+      where(documentId(), '>=', `${ownerUid}_`),
+      where(documentId(), '<', `${ownerUid}_\uf8ff`),
+      orderBy('syncedAt'),
+    );
   }
 
   async function getOwnRecordReference(pairId: string, recordId: string) {
@@ -51,16 +75,26 @@ export function createFirestoreTransport(
         (error) => observer.onError(toServerError(error)),
       ),
 
-    subscribeToRecords(pairId, { ownerUid, sinceMs }, observer) {
-      const recordQuery = query(
-        getRecordCollection(pairId),
-        where('syncedAt', '>=', Timestamp.fromMillis(sinceMs)),
-        // A prefix match: U+F8FF sorts after every character of a record id.
-        where(documentId(), '>=', `${ownerUid}_`),
-        where(documentId(), '<', `${ownerUid}_\uf8ff`),
-      );
-      return subscribeToQuery(recordQuery, parseRecord, observer);
-    },
+    subscribeToRecords: (pairId, recordQuery, observer) =>
+      subscribeToQuery(buildRecordQuery(pairId, recordQuery), parseRecord, observer),
+
+    countRecords: (pairId, recordQuery) =>
+      convertErrors(async () => {
+        const snapshot = await getCountFromServer(buildRecordQuery(pairId, recordQuery));
+        return snapshot.data().count;
+      }),
+
+    readRecordPage: (pairId, recordQuery, pageToken) =>
+      convertErrors(async () => {
+        const firstPageQuery = query(buildRecordQuery(pairId, recordQuery), limit(PAGE_SIZE));
+        // The token is a document snapshot, whose id breaks ties between equal `syncedAt` values.
+        const pageQuery = pageToken ? query(firstPageQuery, startAfter(pageToken)) : firstPageQuery;
+        const { docs } = await getDocsFromServer(pageQuery);
+        return {
+          documents: docs.flatMap((snapshot) => parseRecord(snapshot) ?? []),
+          nextPageToken: docs[PAGE_SIZE - 1] ?? null,
+        };
+      }),
 
     writeRecord: (envelope) =>
       convertErrors(async () => {

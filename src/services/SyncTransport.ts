@@ -21,6 +21,15 @@ export interface RecordDocument {
   envelope: Envelope;
 }
 
+/** A position in a query's results. Only the transport that returned it can interpret it. */
+export type PageToken = object;
+
+export interface RecordPage {
+  documents: RecordDocument[];
+  /** `null` on the last page, which may be empty. */
+  nextPageToken: PageToken | null;
+}
+
 export interface SyncTransport {
   /** The snapshot is `null` when the pair does not exist. */
   subscribeToPair: (pairId: string, observer: SnapshotObserver<PairDocument | null>) => Unsubscribe;
@@ -33,6 +42,14 @@ export interface SyncTransport {
     query: RecordQuery,
     observer: SnapshotObserver<RecordDocument[]>,
   ) => Unsubscribe;
+  /** Counts the server's documents that match `query`. Rejects while offline. */
+  countRecords: (pairId: string, query: RecordQuery) => Promise<number>;
+  /** Reads in `syncedAt` order, from the start if `pageToken` is `null`. Rejects while offline. */
+  readRecordPage: (
+    pairId: string,
+    query: RecordQuery,
+    pageToken: PageToken | null,
+  ) => Promise<RecordPage>;
   /** Writes this uid's document. Resolves on acknowledgement; does not settle while offline. */
   writeRecord: (envelope: Envelope) => Promise<void>;
   /** Deletes this uid's document. Settles like `writeRecord`. */

@@ -23,7 +23,7 @@ export interface SyncStatus {
   connection: PairConnection | null;
   /** Whether this connection has stored its first snapshot of the partner's records. */
   isCaughtUp: boolean;
-  /** Present while a snapshot of several chunks is being stored. */
+  /** Present while a backlog or snapshot of several chunks is being stored. */
   downloadProgress: DownloadProgress | null;
 }
 

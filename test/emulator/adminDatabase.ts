@@ -1,5 +1,11 @@
 import { deleteApp, getApps, initializeApp } from 'firebase-admin/app';
-import { getFirestore, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  getFirestore,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase-admin/firestore';
+import type { Envelope } from '../../contract/envelope';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulatorSettings';
 
 // Confines the Admin SDK to the emulator, however the test process was started.
@@ -30,6 +36,17 @@ export async function readPairTree(pairId: string, firestore = getAdminFirestore
 export async function readPairCollection(pairId: string, name: 'records' | 'events' | 'blobs') {
   const { docs } = await getAdminFirestore().collection(`pairs/${pairId}/${name}`).get();
   return docs.map((document): DocumentData => ({ documentId: document.id, ...document.data() }));
+}
+
+/** Writes the documents in one commit, which gives them the same `syncedAt`. */
+export async function writeRecordBatch(ownerUid: string, envelopes: Envelope[]) {
+  const firestore = getAdminFirestore();
+  const batch = firestore.batch();
+  for (const envelope of envelopes) {
+    const reference = firestore.doc(`pairs/${envelope.pairId}/records/${ownerUid}_${envelope.id}`);
+    batch.set(reference, { ...envelope, syncedAt: FieldValue.serverTimestamp() });
+  }
+  await batch.commit();
 }
 
 export async function expireBlob(pairId: string, blobRef: string) {

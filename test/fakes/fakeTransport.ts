@@ -2,10 +2,21 @@ import type { Envelope } from '../../contract/envelope';
 import { ServerError } from '../../contract/ServerError';
 import { combineUnsubscribes } from '../../src/async/subscriptions';
 import type { NetworkMonitor } from '../../src/services/NetworkMonitor';
-import type { SyncTransport } from '../../src/services/SyncTransport';
+import type { RecordQuery, SyncTransport } from '../../src/services/SyncTransport';
 import { createEmitter } from './emitter';
 import { createFakeChannel } from './fakeChannel';
 import type { FakeDatabase, StoredDocument } from './fakeDatabase';
+
+export const FAKE_PAGE_SIZE = 100;
+
+function createQueryFilter(pairId: string, query: RecordQuery) {
+  return ({ envelope, ownerUid, syncedAt }: StoredDocument) =>
+    envelope.pairId === pairId && ownerUid === query.ownerUid && syncedAt >= query.sinceMs;
+}
+
+function compareDocuments(left: StoredDocument, right: StoredDocument) {
+  return left.syncedAt - right.syncedAt || left.envelope.id.localeCompare(right.envelope.id);
+}
 
 /** Like Firestore, it holds writes and snapshots while offline and delivers them in order. */
 export function createFakeTransport(
@@ -35,6 +46,8 @@ export function createFakeTransport(
     documentReadCount: 0,
     restartCount: 0,
     shouldRefuseWrite: (_envelope: Envelope) => false,
+    /** While true, every page of a query but the first rejects. */
+    isNextPageUnavailable: false,
     /** Delivers an earlier records snapshot again. `index` wraps around. */
     replaySnapshot: replays.emit,
     failListeners: listenerErrors.emit,
@@ -44,6 +57,14 @@ export function createFakeTransport(
     await new Promise<void>(requests.sendMessage);
     applyWrite();
     await new Promise<void>(acknowledgements.sendMessage);
+  }
+
+  function runQuery(pairId: string, query: RecordQuery) {
+    if (!isOnline) throw new ServerError('unavailable', 'isOnline is false');
+    if (!database.isMember(getUid(), pairId)) {
+      throw new ServerError('permission-denied', 'uid is not a member');
+    }
+    return database.listDocuments().filter(createQueryFilter(pairId, query)).sort(compareDocuments);
   }
 
   function openListener(observer: { onError: (error: ServerError) => void }) {
@@ -67,9 +88,7 @@ export function createFakeTransport(
     subscribeToRecords(pairId, query, observer) {
       const { queueCallback, closeListener } = openListener(observer);
       const sentSnapshots: StoredDocument[][] = [];
-
-      const matchesQuery = ({ envelope, ownerUid, syncedAt }: StoredDocument) =>
-        envelope.pairId === pairId && ownerUid === query.ownerUid && syncedAt >= query.sinceMs;
+      const matchesQuery = createQueryFilter(pairId, query);
 
       function sendSnapshot(documents: StoredDocument[]) {
         sentSnapshots.push(documents);
@@ -91,6 +110,24 @@ export function createFakeTransport(
           if (matchesQuery(document)) sendSnapshot([document]);
         }),
       ]);
+    },
+
+    async countRecords(pairId, query) {
+      controls.documentReadCount += 1;
+      return runQuery(pairId, query).length;
+    },
+
+    async readRecordPage(pairId, query, pageToken) {
+      if (pageToken && controls.isNextPageUnavailable) {
+        throw new ServerError('unavailable', 'isNextPageUnavailable is true');
+      }
+      const previousDocument = pageToken as StoredDocument | null;
+      const documents = runQuery(pairId, query)
+        .filter((document) => !previousDocument || compareDocuments(document, previousDocument) > 0)
+        .slice(0, FAKE_PAGE_SIZE);
+      controls.documentReadCount += documents.length;
+      await new Promise<void>(snapshots.sendMessage);
+      return { documents, nextPageToken: documents[FAKE_PAGE_SIZE - 1] ?? null };
     },
 
     writeRecord(envelope) {

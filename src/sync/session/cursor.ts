@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../domain/durations';
 
 /**
- * A listener resumes before the latest stored document, because `syncedAt` is a write's request
+ * A download resumes before the latest stored document, because `syncedAt` is a write's request
  * time and not its commit time. It reads the documents of one writer, whose requests commit in
  * order except around a reconnection, so the overlap can also be limited by count. Without that
  * limit, each launch after a bulk upload would read the whole upload again.
@@ -18,7 +18,7 @@ export function advanceCursor(cursor: Cursor, syncedAtValues: readonly number[])
     .slice(-MAX_OVERLAP_DOCUMENT_COUNT);
 }
 
-/** Returns the smallest `syncedAt` that the next listener reads. */
+/** Returns the smallest `syncedAt` that the next query reads. */
 export function getResumeTimeMs(cursor: Cursor): number {
   const latestSyncedAt = cursor.at(-1) ?? 0;
   const oldestSyncedAtInOverlap = cursor.at(-MAX_OVERLAP_DOCUMENT_COUNT) ?? 0;

@@ -1,5 +1,9 @@
 import { disableNetwork, setLogLevel } from 'firebase/firestore';
-import type { RecordDocument } from '../../../src/services/SyncTransport';
+import type { Envelope } from '../../../contract/envelope';
+import { PAGE_SIZE } from '../../../src/api/firestoreTransport';
+import type { PageToken, RecordDocument, RecordPage } from '../../../src/services/SyncTransport';
+import { createRecordId } from '../../builders';
+import { closeAdminDatabases, writeRecordBatch } from '../../emulator/adminDatabase';
 import {
   closeEmulatorClients,
   createEmulatorClient,
@@ -11,6 +15,7 @@ import { createSnapshotQueue } from './snapshotQueue';
 
 beforeAll(() => setLogLevel('silent'));
 afterEach(closeEmulatorClients);
+afterAll(closeAdminDatabases);
 
 function observeRecords(client: EmulatorClient, pairId: string, ownerUid: string, sinceMs = 0) {
   const snapshots = createSnapshotQueue<RecordDocument[]>();
@@ -96,6 +101,83 @@ describe('subscribeToRecords', () => {
       name: 'ServerError',
       code: 'permission-denied',
     });
+  });
+});
+
+describe('countRecords', () => {
+  it("counts only the owner's documents", async () => {
+    const { pairId, creator, creatorUid, joiner } = await createPairedClients();
+    await creator.transport.writeRecord(createEnvelope(pairId));
+    await joiner.transport.writeRecord(createEnvelope(pairId));
+
+    const count = joiner.transport.countRecords(pairId, { ownerUid: creatorUid, sinceMs: 0 });
+
+    await expect(count).resolves.toBe(1);
+  });
+
+  it('rejects with permission-denied for another pair', async () => {
+    const { creatorUid, joiner } = await createPairedClients();
+    const query = { ownerUid: creatorUid, sinceMs: 0 };
+
+    const count = joiner.transport.countRecords(createPairId(), query);
+
+    await expect(count).rejects.toMatchObject({ name: 'ServerError', code: 'permission-denied' });
+  });
+});
+
+describe('readRecordPage', () => {
+  async function setUpPages() {
+    const { pairId, creatorUid, joiner } = await createPairedClients();
+    return {
+      async writeDocuments(documentCount: number, overrides: Partial<Envelope> = {}) {
+        const envelopes = Array.from({ length: documentCount }, () =>
+          createEnvelope(pairId, overrides),
+        );
+        await writeRecordBatch(creatorUid, envelopes);
+        return envelopes.map(({ id }) => id);
+      },
+      readPage: (pageToken: PageToken | null) =>
+        joiner.transport.readRecordPage(pairId, { ownerUid: creatorUid, sinceMs: 0 }, pageToken),
+    };
+  }
+
+  function listRecordIds({ documents }: RecordPage) {
+    return documents.map(({ envelope }) => envelope.id);
+  }
+
+  it('orders documents by syncedAt', async () => {
+    const { writeDocuments, readPage } = await setUpPages();
+    const recordIds = [createRecordId(2), createRecordId(1)];
+    for (const id of recordIds) await writeDocuments(1, { id });
+
+    expect(listRecordIds(await readPage(null))).toEqual(recordIds);
+  });
+
+  it('returns each document once when equal syncedAt values span two pages', async () => {
+    const { writeDocuments, readPage } = await setUpPages();
+    const recordIds = await writeDocuments(PAGE_SIZE + 1);
+
+    const firstPage = await readPage(null);
+    const secondPage = await readPage(firstPage.nextPageToken);
+
+    expect([firstPage, secondPage].flatMap(listRecordIds)).toEqual(recordIds.sort());
+  });
+
+  it('returns no token for a page that is not full', async () => {
+    const { writeDocuments, readPage } = await setUpPages();
+    await writeDocuments(PAGE_SIZE - 1);
+
+    expect((await readPage(null)).nextPageToken).toBeNull();
+  });
+
+  it('continues after a page of malformed documents', async () => {
+    const { writeDocuments, readPage } = await setUpPages();
+    await writeDocuments(PAGE_SIZE, { nonce: 'malformed' });
+    const recordIds = await writeDocuments(1);
+
+    const { nextPageToken } = await readPage(null);
+
+    expect(listRecordIds(await readPage(nextPageToken))).toEqual(recordIds);
   });
 });
 

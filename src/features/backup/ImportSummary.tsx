@@ -10,10 +10,15 @@ import { useFormatter } from '../../hooks/useLocale';
 import type { ImportPreview } from '../../runtime/backup/importPreview';
 import { ContentsList } from './ContentsList';
 
-function SharingNotice({ involvesOtherPartner }: { involvesOtherPartner: boolean }) {
+function SharingNotice({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const hasPair = useAppStore((store) => store.pairing.getState().membership !== null);
-  if (involvesOtherPartner) {
+  if (preview.cancelsInvitation) {
+    return (
+      <Notice icon={TriangleAlert} tone="warning" message={t('backup.import.cancelsInvitation')} />
+    );
+  }
+  if (preview.involvesOtherPartner) {
     return <Notice icon={TriangleAlert} tone="warning" message={t('backup.import.otherPartner')} />;
   }
   return hasPair && <Notice icon={Users} message={t('backup.import.willBeShared')} />;
@@ -47,7 +52,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }) {
           })}
         />
       )}
-      {hasChanges && <SharingNotice involvesOtherPartner={preview.involvesOtherPartner} />}
+      {hasChanges && <SharingNotice preview={preview} />}
     </>
   );
 }

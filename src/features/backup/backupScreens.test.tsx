@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createPairedRuntimes } from '../../../test/devices/pairedRuntimes';
+import {
+  createPairedRuntimes,
+  openInvitation,
+  startDevice,
+} from '../../../test/devices/pairedRuntimes';
 import { encodeJson, EXPORT_BYTES, importBytes, readExportData } from '../../../test/exportFiles';
+import { createFakeServer } from '../../../test/fakes/fakeBackend';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { startOnboardedRuntime, startRuntime } from '../../../test/startRuntime';
@@ -64,6 +69,15 @@ it('shows a storage failure during an import', async () => {
   await pressButton('Import');
 
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+it('warns that importing a paired story cancels an open invitation', async () => {
+  const device = await startDevice(createFakeServer());
+  await openInvitation(device);
+
+  await chooseFile(device, EXPORT_BYTES);
+
+  expect(await screen.findByText(/cancels the code you sent/)).toBeOnTheScreen();
 });
 
 it("requires confirmation to import another couple's export while paired", async () => {

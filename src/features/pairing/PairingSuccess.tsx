@@ -36,7 +36,7 @@ function CoupleCard() {
     <FeaturedCard>
       <Text variant="heading" align="center">
         {ownName && partnerName
-          ? t('pairing.success.names', { ownName, partnerName })
+          ? t('common.coupleNames', { ownName, partnerName })
           : t('pairing.success.withoutNames')}
       </Text>
       {couple && (

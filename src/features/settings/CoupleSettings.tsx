@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -10,16 +9,11 @@ import { SwitchRow } from '../../components/SwitchRow';
 import type { CoupleData } from '../../domain/recordData';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useLocale';
-import type { Names } from '../../store/coupleActions';
+import { formatCoupleNames } from '../../i18n/coupleNames';
 import { selectOwnName, selectPartnerName } from '../../store/selectors';
 import { NamesSheet } from './NamesSheet';
 import { StartDateSheet } from './StartDateSheet';
 import { useUpdateCouple } from './useUpdateCouple';
-
-function formatNames({ ownName, partnerName }: Names, t: TFunction): string {
-  if (ownName && partnerName) return t('settings.names.both', { ownName, partnerName });
-  return ownName || partnerName || t('settings.names.none');
-}
 
 export function CoupleSettings({ couple }: { couple: CoupleData }) {
   const { t } = useTranslation();
@@ -36,7 +30,7 @@ export function CoupleSettings({ couple }: { couple: CoupleData }) {
       <ListRow
         icon={UsersRound}
         label={t('settings.names.label')}
-        value={formatNames(names, t)}
+        value={formatCoupleNames(names.ownName, names.partnerName, t) || t('settings.names.none')}
         onPress={() => setOpenSheet('names')}
       />
       <ListRow

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppStore } from '../../hooks/useAppStore';
+import { formatCoupleNames } from '../../i18n/coupleNames';
 import type { ExportType } from '../../runtime/share/exportJob';
-import type { AppStore } from '../../store/appStore';
 import { selectOwnName, selectPartnerName } from '../../store/selectors';
 import { CardOptions, type CardOptionValues } from './CardOptions';
 import { CardPreview } from './CardPreview';
@@ -20,15 +20,11 @@ interface Selection extends CardOptionValues {
   subjectId?: string;
 }
 
-function selectCoupleNames(store: AppStore): string {
-  return [selectOwnName(store), selectPartnerName(store)].filter(Boolean).join(' & ');
-}
-
 export function ShareScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const subjects = useCardSubjects(id);
-  const names = useAppStore(selectCoupleNames);
+  const names = formatCoupleNames(useAppStore(selectOwnName), useAppStore(selectPartnerName), t);
   const exporter = useCardExporter();
   const [selection, setSelection] = useState<Selection>({ format: 'story', showsNames: true });
   const { subjectId = id, format, showsNames } = selection;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_BLOB_BYTES } from '../../../contract/limits';
 import { deviceIdSchema } from '../../domain/recordData';
 import { countPayloadBytes, MAX_PAYLOAD_BYTES, recordVersionSchema } from '../../domain/records';
 import { nameSchema } from '../../domain/text';
@@ -12,7 +13,7 @@ export const MEDIA_DIRECTORY = 'media/';
 
 export const MAX_RECORD_COUNT = 20_000;
 export const MAX_DATA_BYTES = 20 * MEGABYTE;
-export const MAX_MEDIA_BYTES = 3 * MEGABYTE;
+export const MAX_MEDIA_BYTES = MAX_BLOB_BYTES;
 export const MAX_UNPACKED_BYTES = 1024 * MEGABYTE;
 
 /** The fields that every format version has. */

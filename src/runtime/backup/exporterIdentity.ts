@@ -73,6 +73,15 @@ export function involvesOtherPartner(
   return partnerDeviceId === null || !isPartnerDevice(store, partnerDeviceId);
 }
 
+function isPairedStory(data: ExportData, exporter: Exporter): boolean {
+  return data.wasPaired || exporter === 'partner';
+}
+
+/** Whether `adoptIdentity` would cancel an open invitation. */
+export function cancelsInvitation(store: AppStore, data: ExportData, exporter: Exporter): boolean {
+  return store.pairing.getState().status === 'waiting' && isPairedStory(data, exporter);
+}
+
 /** Takes over the export's device ids and pairing history, and the names that this device lacks. */
 export async function adoptIdentity(
   { services, store, sync }: BackupContext,
@@ -80,9 +89,7 @@ export async function adoptIdentity(
   exporter: Exporter,
 ): Promise<void> {
   const { ownDeviceIds, partnerDeviceId } = getDeviceIds(data, exporter);
-  if (data.wasPaired || exporter === 'partner') {
-    await sync.pairing.markStoryAsPaired(partnerDeviceId);
-  }
+  if (isPairedStory(data, exporter)) await sync.pairing.markStoryAsPaired(partnerDeviceId);
 
   const newDeviceIds = ownDeviceIds.filter((id) => !isOwnDevice(store, id));
   await store.device.updateValue((device) => ({

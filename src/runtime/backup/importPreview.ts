@@ -3,7 +3,7 @@ import type { RecordType } from '../../domain/recordData';
 import { isLiveRecord, type RecordVersion } from '../../domain/records';
 import { selectCouple } from '../../store/selectors';
 import type { BackupContext } from './BackupContext';
-import { involvesOtherPartner, type Exporter } from './exporterIdentity';
+import { cancelsInvitation, involvesOtherPartner, type Exporter } from './exporterIdentity';
 import { listChangedRecords, listImportableMedia } from './importChanges';
 import type { ExportFile } from './openExportFile';
 
@@ -26,6 +26,7 @@ export interface ImportPreview {
   /** Differs from `exportedStartDate` when this device's start date is the newer edit. */
   resultingStartDate: CalendarDate | null;
   involvesOtherPartner: boolean;
+  cancelsInvitation: boolean;
 }
 
 export function countRecords(records: readonly RecordVersion[]): RecordCounts {
@@ -61,5 +62,6 @@ export function previewImport(
     resultingStartDate:
       findStartDate(changedRecords) ?? selectCouple(context.store)?.startDate ?? null,
     involvesOtherPartner: involvesOtherPartner(context.store, file.data, exporter),
+    cancelsInvitation: cancelsInvitation(context.store, file.data, exporter),
   };
 }

@@ -76,7 +76,7 @@ function buildBoardContent(context: ContentContext): WidgetContent {
   const { ownName, partnerName, targets, t } = context;
   const title =
     ownName && partnerName
-      ? t('widgets.names', { ownName, partnerName })
+      ? t('common.coupleNames', { ownName, partnerName })
       : t('widgets.label.BoardWidget');
   const nextTargets = [
     targets.find(({ kind }) => kind === 'anniversary'),

@@ -11,11 +11,18 @@ SplashScreen.setOptions({ duration: motion.fastMs, fade: true });
 
 const routes = require.context('./app');
 
-/** Memoized, because `ExpoRoot` remounts every screen when it renders again. */
-export const AppRoot = memo(function AppRoot({ runtime }: { runtime: AppRuntime }) {
+/**
+ * A component of its own, so that expo-router is evaluated after the launch counter. Memoized,
+ * because `ExpoRoot` remounts every screen when it renders again.
+ */
+const AppRouter = memo(function AppRouter() {
+  return <ExpoRoot context={routes} />;
+});
+
+export function AppRoot({ runtime }: { runtime: AppRuntime }) {
   return (
     <AppProviders runtime={runtime}>
-      <ExpoRoot context={routes} />
+      <AppRouter />
     </AppProviders>
   );
-});
+}

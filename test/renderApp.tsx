@@ -8,6 +8,8 @@ export async function renderApp(runtime: AppRuntime, url = '/') {
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
   });
+  // The first step opens the store. The second replaces the launch counter with the screens.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(0));
   return view;
 }

@@ -25,6 +25,8 @@ export const motion = {
 } as const;
 
 export const MIN_TARGET_SIZE = 44;
+
+export const HOME_HEADER_HEIGHT = MIN_TARGET_SIZE + spacing.sm * 2;
 export const DISABLED_OPACITY = 0.45;
 /** Kept visible above the keyboard, for two lines of a field's error. */
 export const SPACE_BELOW_INPUT = 56;

@@ -7,12 +7,12 @@ import type { CoupleData } from '../../domain/recordData';
 import { useFormatter } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useNow } from '../../hooks/useTime';
-import { radius, spacing } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import { CounterFace } from './CounterFace';
+import { CounterRing } from './CounterRing';
 import { formatCounterLabel, getCounterText } from './counterText';
-import { UnitDots } from './UnitDots';
 
-export interface CounterProps {
+interface CounterProps {
   couple: CoupleData;
   onUnitChange?: (unit: CounterUnit) => void;
 }
@@ -35,26 +35,21 @@ export function Counter({ couple, onUnitChange }: CounterProps) {
   }
 
   return (
-    <SpringPressable
-      testID="counter"
-      aria-label={formatCounterLabel(text)}
-      accessibilityHint={t('home.counter.hint')}
-      haptic="selection"
-      onPress={showNextUnit}
-      style={styles.counter}
-    >
-      <CounterFace {...text} />
-      <UnitDots activeUnit={unit} />
-    </SpringPressable>
+    <CounterRing startDate={couple.startDate}>
+      <SpringPressable
+        testID="counter"
+        aria-label={formatCounterLabel(text)}
+        accessibilityHint={t('home.counter.hint')}
+        haptic="selection"
+        onPress={showNextUnit}
+        style={styles.counter}
+      >
+        <CounterFace unit={unit} {...text} />
+      </SpringPressable>
+    </CounterRing>
   );
 }
 
 const styles = StyleSheet.create({
-  counter: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingBottom: spacing.xxl,
-    borderRadius: radius.pill,
-  },
+  counter: { flex: 1, borderRadius: radius.pill },
 });

@@ -1,18 +1,21 @@
-import { useMemo } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Drawing } from '../../components/art/Drawing';
 import { getAnniversaryProgress } from '../../domain/anniversary';
+import type { CalendarDate } from '../../domain/calendarDate';
 import { useTheme } from '../../hooks/useTheme';
 import { useStartOfToday } from '../../hooks/useTime';
 import { drawRing, RING_BOUNDS, RING_RADIUS } from '../../theme/art/ring';
 import { HEADER_BOTTOM_Y, RING_CENTER } from '../../theme/art/sceneLayout';
-import { Counter, type CounterProps } from './Counter';
 import { useSceneScale } from './useSceneScale';
 
-export function CounterRing({ couple, onUnitChange }: CounterProps) {
+export function CounterRing({
+  startDate,
+  children,
+}: PropsWithChildren<{ startDate: CalendarDate }>) {
   const theme = useTheme();
   const scale = useSceneScale();
-  const progress = getAnniversaryProgress(couple.startDate, useStartOfToday());
+  const progress = getAnniversaryProgress(startDate, useStartOfToday());
   const ring = useMemo(() => drawRing(theme, progress), [theme, progress]);
   const diameter = RING_RADIUS * 2 * scale;
   const glowOffset = (RING_BOUNDS.x + RING_RADIUS) * scale;
@@ -25,7 +28,7 @@ export function CounterRing({ couple, onUnitChange }: CounterProps) {
         width={RING_BOUNDS.width * scale}
         style={{ position: 'absolute', left: glowOffset, top: glowOffset }}
       />
-      <Counter couple={couple} onUnitChange={onUnitChange} />
+      {children}
     </View>
   );
 }

@@ -8,20 +8,22 @@ import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectOwnName, selectPartnerName } from '../../store/selectors';
-import { spacing } from '../../theme/tokens';
+import { HOME_HEADER_HEIGHT, spacing } from '../../theme/tokens';
 
 export function HomeHeader() {
   const { t } = useTranslation();
   const ownName = useAppStore(selectOwnName);
   const partnerName = useAppStore(selectPartnerName);
   const title =
-    ownName && partnerName ? t('home.coupleNames', { ownName, partnerName }) : t('common.appName');
+    ownName && partnerName
+      ? t('common.coupleNames', { ownName, partnerName })
+      : t('common.appName');
   return (
     <View style={styles.header}>
       <IconButton
         icon={Settings}
         label={t('home.settings')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
       <View accessible role="heading" aria-label={title}>
         {ownName || partnerName ? (
@@ -30,17 +32,21 @@ export function HomeHeader() {
           <Logo size={40} />
         )}
       </View>
-      <IconButton icon={Share} label={t('common.share')} onPress={() => router.push('/share')} />
+      <IconButton
+        icon={Share}
+        label={t('common.share')}
+        onPress={() => router.navigate('/share')}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
+    height: HOME_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.page,
-    paddingVertical: spacing.sm,
   },
 });

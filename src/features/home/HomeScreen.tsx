@@ -3,7 +3,7 @@ import type { CounterUnit } from '../../domain/counter';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import { selectCouple } from '../../store/selectors';
-import { CounterRing } from './CounterRing';
+import { Counter } from './Counter';
 import { HomeCards } from './HomeCards';
 import { HomeHeader } from './HomeHeader';
 import { SceneScreen } from './SceneScreen';
@@ -28,7 +28,7 @@ export function HomeScreen() {
       sceneContent={
         <>
           <AfterFirstFrame render={() => <TargetEffects />} />
-          <CounterRing couple={couple} onUnitChange={saveCounterUnit} />
+          <Counter couple={couple} onUnitChange={saveCounterUnit} />
         </>
       }
     >

@@ -1,13 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { useTheme } from '../../hooks/useTheme';
 import { HEADER_BOTTOM_Y, SCENE_BOUNDS } from '../../theme/art/sceneLayout';
-import { SceneDrawing } from './SceneDrawing';
 import { useSceneScale } from './useSceneScale';
 
 /** Extends above its parent, behind the header, and below it, behind the first card. */
-export function SceneBackdrop() {
+export function SceneBackdrop({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const scale = useSceneScale();
   const width = SCENE_BOUNDS.width * scale;
@@ -24,7 +23,7 @@ export function SceneBackdrop() {
         ]}
         style={StyleSheet.absoluteFill}
       />
-      <AfterFirstFrame render={() => <SceneDrawing width={width} />} />
+      {children}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { HEADER_BOTTOM_Y, LANDSCAPE_BOTTOM_Y } from '../../theme/art/sceneLayout
 import { applyAlpha } from '../../theme/color';
 import { spacing } from '../../theme/tokens';
 import { SceneBackdrop } from './SceneBackdrop';
+import { SceneDrawing } from './SceneDrawing';
 import { SceneSprites } from './SceneSprites';
 import { useSceneScale } from './useSceneScale';
 
@@ -37,7 +38,9 @@ export function SceneScreen({ header, sceneContent, footer, children }: SceneScr
       >
         <View style={styles.header}>{header}</View>
         <View style={{ height: (LANDSCAPE_BOTTOM_Y - HEADER_BOTTOM_Y) * scale }}>
-          <SceneBackdrop />
+          <SceneBackdrop>
+            <AfterFirstFrame render={() => <SceneDrawing />} />
+          </SceneBackdrop>
           <AfterFirstFrame render={() => <SceneSprites listSprites={listParticles} />} />
           {sceneContent}
         </View>

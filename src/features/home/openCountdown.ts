@@ -3,5 +3,5 @@ import { getCountdownPath } from '../../domain/countdownPath';
 import type { CountdownTarget } from '../../domain/countdownTargets';
 
 export function openCountdown(target: CountdownTarget): void {
-  router.push(getCountdownPath(target.id));
+  router.navigate(getCountdownPath(target.id));
 }

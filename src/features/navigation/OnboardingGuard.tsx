@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
-import { selectCouple } from '../../store/selectors';
+import { selectIsOnboarded } from '../../store/selectors';
 
 const UNGUARDED_ROUTE_NAMES = [
   'onboarding',
@@ -13,12 +13,8 @@ const UNGUARDED_ROUTE_NAMES = [
   '+not-found',
 ];
 
-export function useIsOnboarded(): boolean {
-  return useAppStore((store) => selectCouple(store) !== null);
-}
-
 /** Wraps every root route, so a new route requires a couple unless it is listed above. */
 export function OnboardingGuard({ routeName, children }: PropsWithChildren<{ routeName: string }>) {
-  const isAllowed = useIsOnboarded() || UNGUARDED_ROUTE_NAMES.includes(routeName);
+  const isAllowed = useAppStore(selectIsOnboarded) || UNGUARDED_ROUTE_NAMES.includes(routeName);
   return isAllowed ? children : <Redirect href="/onboarding" />;
 }

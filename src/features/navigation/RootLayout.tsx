@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
 import { SheetHost } from '../../components/sheet/SheetHost';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import { selectIsOnboarded } from '../../store/selectors';
 import { InsetsOverride } from '../startup/InsetsOverride';
-import { OnboardingGuard, useIsOnboarded } from './OnboardingGuard';
+import { useHideLaunchOverlay } from '../startup/LaunchOverlay';
+import { OnboardingGuard } from './OnboardingGuard';
 import { RootOverlays } from './RootOverlays';
 
 /** They only animate like modals: a native modal would cover the sheets and toasts. */
@@ -10,7 +13,8 @@ const MODAL_ROUTE_NAMES = ['invite', 'pair', 'premium', 'share', 'snap/[id]'];
 
 export function RootLayout() {
   const { colors } = useTheme();
-  const isOnboarded = useIsOnboarded();
+  const isOnboarded = useAppStore(selectIsOnboarded);
+  useHideLaunchOverlay();
   return (
     // The router has its own `SafeAreaProvider`, so the override applies again.
     <InsetsOverride>

@@ -10,6 +10,14 @@ import { AppProviders } from './AppProviders';
 const ONBOARDING_HEADLINE = 'When did your story begin?';
 
 describe('start-up', () => {
+  it('removes the launch counter when a link opens another screen', async () => {
+    const { runtime } = await startOnboardedRuntime();
+
+    await renderApp(runtime, '/settings');
+
+    expect(screen.queryByTestId('launch-counter', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('opens the app when a retry succeeds after a storage failure', async () => {
     const services = createFakeServices();
     services.storage.isFull = true;

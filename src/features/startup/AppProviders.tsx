@@ -1,12 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { ToastProvider } from '../../components/ToastProvider';
 import { RuntimeContext } from '../../context/RuntimeContext';
 import type { AppRuntime } from '../../runtime/appRuntime';
 import { AppearanceProvider } from './AppearanceProvider';
+import { InteractionProviders } from './InteractionProviders';
+import { LaunchOverlay } from './LaunchOverlay';
 import { RootErrorBoundary } from './RootErrorBoundary';
 import { StartupErrorScreen } from './StartupErrorScreen';
 import { useStartup } from './useStartup';
@@ -25,23 +24,21 @@ export function AppProviders({ runtime, children }: PropsWithChildren<{ runtime:
 
   const content =
     state.status === 'failed' ? (
-      <StartupErrorScreen error={state.error} onRetry={retryStartup} />
+      <InteractionProviders>
+        <StartupErrorScreen error={state.error} onRetry={retryStartup} />
+      </InteractionProviders>
     ) : (
-      children
+      <LaunchOverlay>
+        {state.status === 'ready' && <InteractionProviders>{children}</InteractionProviders>}
+      </LaunchOverlay>
     );
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.locale.i18n}>
         <QueryClientProvider client={queryClient}>
-          <GestureHandlerRootView>
-            <KeyboardProvider preload={false}>
-              <AppearanceProvider>
-                <ToastProvider>
-                  <RootErrorBoundary logger={runtime.services.logger}>{content}</RootErrorBoundary>
-                </ToastProvider>
-              </AppearanceProvider>
-            </KeyboardProvider>
-          </GestureHandlerRootView>
+          <AppearanceProvider>
+            <RootErrorBoundary logger={runtime.services.logger}>{content}</RootErrorBoundary>
+          </AppearanceProvider>
         </QueryClientProvider>
       </I18nextProvider>
     </RuntimeContext>

@@ -1,6 +1,7 @@
 import { Component, type PropsWithChildren } from 'react';
 import type { Logger } from '../../services/Logger';
 import { CrashScreen } from './CrashScreen';
+import { InteractionProviders } from './InteractionProviders';
 
 export class RootErrorBoundary extends Component<PropsWithChildren<{ logger: Logger }>> {
   override state = { hasError: false };
@@ -14,6 +15,11 @@ export class RootErrorBoundary extends Component<PropsWithChildren<{ logger: Log
   }
 
   override render() {
-    return this.state.hasError ? <CrashScreen /> : this.props.children;
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <InteractionProviders>
+        <CrashScreen />
+      </InteractionProviders>
+    );
   }
 }

@@ -1,9 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import type { AppRuntime } from '../../runtime/appRuntime';
+import { selectIsOnboarded } from '../../store/selectors';
 import { getFontsQuery } from './useLoadedFonts';
 
-type StartupState = { status: 'loading' | 'loaded' } | { status: 'failed'; error: unknown };
+/** `counterOnly` lasts one frame, which renders the launch counter and no screen. */
+type StartupState =
+  { status: 'loading' | 'counterOnly' | 'ready' } | { status: 'failed'; error: unknown };
 
 async function prefetchFonts({ services, store, locale }: AppRuntime, queryClient: QueryClient) {
   // The settings hold the language, which selects the fonts.
@@ -11,7 +14,13 @@ async function prefetchFonts({ services, store, locale }: AppRuntime, queryClien
   await queryClient.prefetchQuery(getFontsQuery(locale.getState().language, services.logger));
 }
 
-/** Loads the data and the fonts of the first frame, and starts the runtime after that frame. */
+/** Returns a function that cancels the call. */
+function runOnNextFrame(callback: () => void): () => void {
+  const frameId = requestAnimationFrame(callback);
+  return () => cancelAnimationFrame(frameId);
+}
+
+/** Orders start-up so that no step delays an earlier one: the counter, the screens, the runtime. */
 export function useStartup(runtime: AppRuntime, queryClient: QueryClient) {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
 
@@ -25,7 +34,7 @@ export function useStartup(runtime: AppRuntime, queryClient: QueryClient) {
 
   const loadFirstFrame = useCallback(() => {
     Promise.all([runtime.store.openStore(), prefetchFonts(runtime, queryClient)]).then(
-      () => setState({ status: 'loaded' }),
+      () => setState({ status: selectIsOnboarded(runtime.store) ? 'counterOnly' : 'ready' }),
       reportFailure,
     );
   }, [runtime, queryClient, reportFailure]);
@@ -33,9 +42,13 @@ export function useStartup(runtime: AppRuntime, queryClient: QueryClient) {
   useEffect(loadFirstFrame, [loadFirstFrame]);
 
   useEffect(() => {
-    if (state.status !== 'loaded') return;
-    const frameId = requestAnimationFrame(() => void runtime.startRuntime().catch(reportFailure));
-    return () => cancelAnimationFrame(frameId);
+    if (state.status !== 'counterOnly') return;
+    return runOnNextFrame(() => setState({ status: 'ready' }));
+  }, [state.status]);
+
+  useEffect(() => {
+    if (state.status !== 'ready') return;
+    return runOnNextFrame(() => void runtime.startRuntime().catch(reportFailure));
   }, [state.status, runtime, reportFailure]);
 
   return { state, retryStartup: loadFirstFrame };

@@ -9,7 +9,7 @@ import { useStartOfToday } from '../../hooks/useTime';
 import { selectCouple } from '../../store/selectors';
 import { findTheme } from '../../theme/themes';
 import { AnniversaryCard } from '../home/AnniversaryCard';
-import { CounterRing } from '../home/CounterRing';
+import { Counter } from '../home/Counter';
 import { SceneScreen } from '../home/SceneScreen';
 import { ThemePreviewFooter } from './ThemePreviewFooter';
 
@@ -28,7 +28,7 @@ export function ThemePreviewScreen() {
       {isFocused && <StatusBar style={theme.mode === 'dark' ? 'light' : 'dark'} />}
       <SceneScreen
         header={<ScreenHeader navigation="close" />}
-        sceneContent={<CounterRing couple={couple} />}
+        sceneContent={<Counter couple={couple} />}
         footer={<ThemePreviewFooter theme={theme} />}
       >
         <AnniversaryCard target={anniversary} isFeatured />

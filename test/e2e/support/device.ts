@@ -30,6 +30,7 @@ export function createDevice(page: Page): Device {
       await page.goto(path);
       await page.evaluate(() => window.twoglow.runtime.startRuntime());
       await page.locator('#root').getByText(/\S/).first().waitFor({ state: 'attached' });
+      await page.getByTestId('launch-counter').waitFor({ state: 'detached' });
     },
 
     navigateTo: (path) => page.evaluate((href) => window.twoglow.navigateTo(href), path),

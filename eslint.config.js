@@ -111,6 +111,11 @@ module.exports = defineConfig([
           message: 'Hermes does not implement it.',
         })),
         { property: 'toSorted', message: 'Hermes does not implement it.' },
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open two screens. Use router.navigate.',
+        },
       ],
     },
   },

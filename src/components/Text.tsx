@@ -11,7 +11,6 @@ const TONE_COLORS = {
   highlight: 'highlight',
   danger: 'danger',
   onAccent: 'accentForeground',
-  onDanger: 'dangerForeground',
   disabled: 'disabledForeground',
 } satisfies Record<string, keyof ResolvedColors>;
 

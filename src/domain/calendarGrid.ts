@@ -1,6 +1,6 @@
 import { addToDate, getLocalDate, parseDate, type CalendarDate } from './calendarDate';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 const KNOWN_MONDAY = '2024-01-01';
 

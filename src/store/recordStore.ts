@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { memoizeAsync } from '../async/memoizeAsync';
 import { createSerialQueue } from '../async/serialQueue';
+import { splitIntoChunks } from '../domain/splitIntoChunks';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { createRowIndex, type RowQueries } from './rowIndex';
@@ -48,8 +49,8 @@ export function createRecordStore(services: Pick<Services, 'storage' | 'logger'>
     const ids = await rowStorage.listIds();
     const unreadIds = ids.filter((id) => !queries.getRow(id));
     const rows = [];
-    for (let start = 0; start < unreadIds.length; start += LOAD_BATCH_SIZE) {
-      rows.push(...(await rowStorage.readRows(unreadIds.slice(start, start + LOAD_BATCH_SIZE))));
+    for (const batchIds of splitIntoChunks(unreadIds, LOAD_BATCH_SIZE)) {
+      rows.push(...(await rowStorage.readRows(batchIds)));
     }
     isLoaded = true;
     updateMemory({ rows });

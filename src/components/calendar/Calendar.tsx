@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { addToDate, type CalendarDate } from '../../domain/calendarDate';
 import {
   clampMonth,
+  DAYS_PER_WEEK,
   listMonthInEachYear,
   listMonthStarts,
   type DateRange,
@@ -13,12 +14,11 @@ import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 import { Card } from '../Card';
 import { CalendarHeader, type CalendarView } from './CalendarHeader';
 import { DayGrid } from './DayGrid';
-import { OptionGrid } from './OptionGrid';
+import { MonthYearGrid } from './MonthYearGrid';
 
 const DEFAULT_MIN_DATE = '1930-01-01';
 const DEFAULT_FUTURE_YEAR_COUNT = 30;
 const MAX_WEEK_COUNT = 6;
-const DAYS_PER_WEEK = 7;
 
 export interface CalendarProps extends Partial<DateRange> {
   value: CalendarDate | null;
@@ -54,7 +54,7 @@ export function Calendar({ value, onChange, minDate = DEFAULT_MIN_DATE, maxDate 
           <DayGrid monthStart={monthStart} range={range} selectedDate={value} onSelect={onChange} />
         )}
         {view === 'month' && (
-          <OptionGrid
+          <MonthYearGrid
             label={t('common.calendar.months')}
             unit="month"
             dates={listMonthStarts(monthStart)}
@@ -64,7 +64,7 @@ export function Calendar({ value, onChange, minDate = DEFAULT_MIN_DATE, maxDate 
           />
         )}
         {view === 'year' && (
-          <OptionGrid
+          <MonthYearGrid
             label={t('common.calendar.years')}
             unit="year"
             dates={listMonthInEachYear(monthStart, range)}

@@ -14,7 +14,7 @@ import { useIsStartDateUndecided, usePairingState } from './usePairing';
 const PAIRING_PATHS = ['/invite', '/pair'];
 
 /** Closing it postpones the choice until the next launch. */
-function StartDateSheet({ partnerDate }: { partnerDate: string }) {
+function StartDateConflictSheet({ partnerDate }: { partnerDate: string }) {
   const { t } = useTranslation();
   const [isPostponed, setIsPostponed] = useState(false);
   if (isPostponed) return null;
@@ -35,7 +35,7 @@ export function PairingOverlay() {
   const isStartDateUndecided = useIsStartDateUndecided();
 
   if (PAIRING_PATHS.includes(pathname)) return null;
-  if (conflictingDate !== null) return <StartDateSheet partnerDate={conflictingDate} />;
+  if (conflictingDate !== null) return <StartDateConflictSheet partnerDate={conflictingDate} />;
   if (notice === null || notice === 'inviteExpired' || isStartDateUndecided) return null;
   return <NoticeSheet key={notice} notice={notice} />;
 }

@@ -2,25 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { countDaysAway, getLocalDate } from '../../domain/calendarDate';
 import { getPlanTime } from '../../domain/planTime';
 import type { Plan } from '../../domain/records';
-import { useFormatter } from '../../hooks/useLocale';
+import { useShortDate } from '../../hooks/useShortDate';
 import { useStartOfToday } from '../../hooks/useTime';
 import { formatDaysAway } from '../../i18n/targetText';
 
 interface PlanSummary {
   daysAway: number;
-  /** Includes the year only when it is not the current one. */
   dateText: string;
   accessibilityLabel: string;
 }
 
 export function usePlanSummary(plan: Plan): PlanSummary {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const startOfToday = useStartOfToday();
-  const localTime = getPlanTime(plan, startOfToday);
-  const date = getLocalDate(localTime);
+  const date = getLocalDate(getPlanTime(plan, startOfToday));
   const daysAway = countDaysAway(date, startOfToday);
-  const dateText = formatDate(date, localTime.year === startOfToday.year ? 'dayMonth' : 'full');
+  const dateText = useShortDate(date);
 
   const labelParts = [plan.data.title, dateText];
   if (daysAway >= 0) labelParts.push(formatDaysAway(daysAway, t));

@@ -10,7 +10,7 @@ import { IconNote } from '../../../components/IconNote';
 import { Notice } from '../../../components/Notice';
 import { MAX_NAME_LENGTH } from '../../../domain/text';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { selectCouple, selectOwnName } from '../../../store/selectors';
+import { selectIsOnboarded, selectOwnName } from '../../../store/selectors';
 import type { PairingOptions } from '../../../sync/pairing/pairingAttempt';
 import { PairingLayout } from '../PairingLayout';
 import { usePairingState } from '../usePairing';
@@ -25,7 +25,7 @@ interface JoinFormProps {
 
 export function JoinForm({ linkedCode, options }: JoinFormProps) {
   const { t } = useTranslation();
-  const isOnboarded = useAppStore(selectCouple) !== null;
+  const isOnboarded = useAppStore(selectIsOnboarded);
   const hasOwnName = useAppStore(selectOwnName) !== '';
   // Submitting saves the name, which must not remove its field after a failure.
   const [hasNameField] = useState(!isOnboarded || !hasOwnName);

@@ -12,7 +12,7 @@ const COLUMN_COUNT = 3;
 const ROW_HEIGHT = 50;
 const ROWS_ABOVE_SELECTION = 2.5;
 
-interface OptionGridProps {
+interface MonthYearGridProps {
   label: string;
   unit: 'month' | 'year';
   dates: readonly CalendarDate[];
@@ -22,14 +22,14 @@ interface OptionGridProps {
 }
 
 /** The month list or the year list. It opens scrolled to `selectedDate`. */
-export function OptionGrid({
+export function MonthYearGrid({
   label,
   unit,
   dates,
   selectedDate,
   isDateDisabled,
   onSelect,
-}: OptionGridProps) {
+}: MonthYearGridProps) {
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const scrollViewRef = useRef<ScrollView>(null);

@@ -4,6 +4,15 @@ import which from 'which';
 /** In order of preference. The headless shell uses the least CPU time and memory. */
 const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
+const ENABLED_FEATURES = [
+  // Turns off the rasterisation of offscreen tiles. Chromium 156 deadlocks when such a tile becomes
+  // visible while it is being rasterised, as happens when a sheet opens.
+  'SmallerInterestArea:size_in_pixels/0',
+  // Playwright's own, which a second `--enable-features` would otherwise replace.
+  'CDPScreenshotNewSurface',
+  'SkipListAccountsWithoutGaiaCookies',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -26,6 +35,7 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      `--enable-features=${ENABLED_FEATURES.join(',')}`,
       '--no-first-run',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',

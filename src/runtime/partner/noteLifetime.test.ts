@@ -153,4 +153,6 @@ it('deletes the document of a discarded note whose acknowledgement was lost', as
   await waitUntilSynced(mia);
 
   expect(server.database.listDocuments().map(({ envelope }) => envelope.id)).not.toContain(noteId);
+  // Clears the timeouts of the pending writes, which would outlive the test.
+  mia.backend.transport.channels.acknowledgements.setPaused(false);
 });

@@ -1,6 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteFirestoreEmulator,
+  getFirestore as getLiteFirestore,
+} from 'firebase/firestore/lite';
 import { FUNCTIONS_REGION } from '../../contract/callables';
 import type { FirebaseConnection } from '../../src/api/firebaseBackend';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../emulatorSettings';
@@ -27,7 +31,10 @@ export function connectToEmulators({
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, host, ports.firestore);
 
+  const liteFirestore = getLiteFirestore(app);
+  connectLiteFirestoreEmulator(liteFirestore, host, ports.firestore);
+
   const functionsOrigin = `http://${host}:${ports.functions}`;
   const functionsUrl = `${functionsOrigin}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`;
-  return { auth, firestore, functionsUrl };
+  return { auth, firestore, liteFirestore, functionsUrl };
 }

@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
+import type { Firestore as LiteFirestore } from 'firebase/firestore/lite';
 import type { Backend } from '../services/Backend';
 import { createFirebaseSession } from './firebaseSession';
 import { createFirestorePushGateway } from './firestorePushGateway';
@@ -11,6 +12,7 @@ import { createPairingApi } from './pairingApi';
 export interface FirebaseConnection {
   auth: Auth;
   firestore: Firestore;
+  liteFirestore: LiteFirestore;
   /** A function's address is `<functionsUrl>/<name>`. */
   functionsUrl: string;
 }
@@ -18,13 +20,14 @@ export interface FirebaseConnection {
 export function createFirebaseBackend({
   auth,
   firestore,
+  liteFirestore,
   functionsUrl,
 }: FirebaseConnection): Backend {
   const session = createFirebaseSession(auth);
   const functions = createFunctionsClient(functionsUrl, session);
   return {
     pairingApi: createPairingApi(functions, session),
-    transport: createFirestoreTransport(firestore, session),
+    transport: createFirestoreTransport(firestore, liteFirestore, session),
     purchaseApi: {
       verifyPurchase: (receipt, options) =>
         functions.callFunction('verifyPurchase', { receipt, ...options }),

@@ -13,4 +13,13 @@ for (const platform of PLATFORMS) {
 
     expect(modulePaths.filter((modulePath) => NON_PRODUCTION_PATH.test(modulePath))).toEqual([]);
   });
+
+  // Auth and both Firestore SDKs find each other through this module's registry.
+  test(`the ${platform} bundle holds one build of @firebase/app`, () => {
+    const modulePaths = listBundledModules(platform);
+
+    expect(modulePaths.filter((modulePath) => modulePath.includes('@firebase/app/'))).toHaveLength(
+      1,
+    );
+  });
 }

@@ -1,6 +1,6 @@
 import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import type { Envelope } from '../../../contract/envelope';
-import { PAGE_SIZE } from '../../../src/api/firestoreTransport';
+import { PAGE_SIZE } from '../../../src/api/firestoreBacklogReader';
 import type { PageToken, RecordDocument, RecordPage } from '../../../src/services/SyncTransport';
 import { createRecordId } from '../../builders';
 import { closeAdminDatabases, writeRecordBatch } from '../../emulator/adminDatabase';

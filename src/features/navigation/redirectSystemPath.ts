@@ -1,9 +1,14 @@
-const INVITE_LINK_PATTERN = /^twoglow:\/*invite/i;
+/** The router's own `location`, a pairing link and the widgets' links. */
+const ALLOWED_LINK_PATTERNS = [
+  /^\/\w/,
+  /^twoglow:\/\/pair(#|$)/i,
+  /^twoglow:\/\/(plans|premium|countdown\/[\w-]+)$/,
+];
 
 /**
- * expo-router passes each link from outside the app through this function. `/invite` uploads the
- * story as it opens, so a link leads to the screen that offers it.
+ * expo-router passes each link through this function. Other links lead to Home, because opening a
+ * route can have an effect: `/invite` uploads the story.
  */
 export function redirectSystemPath({ path }: { path: string }): string {
-  return INVITE_LINK_PATTERN.test(path) ? '/partner' : path;
+  return ALLOWED_LINK_PATTERNS.some((pattern) => pattern.test(path)) ? path : '/';
 }

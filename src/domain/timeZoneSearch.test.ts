@@ -15,6 +15,8 @@ it.each([
   ['Tokyo, Japan', 'Asia/Tokyo'],
   ['paris,france', 'Europe/Paris'],
   ['St. Petersburg', 'Europe/Moscow'],
+  ['St.Petersburg', 'Europe/Moscow'],
+  ['Mexico', 'America/Mexico_City'],
   ['Kiev', 'Europe/Kyiv'],
   ['UK', 'Europe/London'],
 ])('finds "%s" in %s', (query, expected) => {

@@ -49,10 +49,10 @@ function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/\bst[.\s-]+/g, 'saint ')
     .replace(/[\u0300-\u036f.'‘’]/g, '')
     .replace(/ł/g, 'l')
     .replace(/[\s,、-]+/g, ' ')
-    .replace(/\bst /g, 'saint ')
     .trim();
 }
 
@@ -103,9 +103,11 @@ export function searchCityOptions(options: readonly CityOption[], query: string)
   const key = foldText(query);
   const words = key.split(' ');
   const startsWithKey = (name: string) => name.startsWith(key);
+  const startsWithKeyWords = (name: string) => `${name} `.startsWith(`${key} `);
   const includesWords = (text: string) => words.every((word) => text.includes(word));
   return [
     ...new Set([
+      ...options.filter(({ cityKeys }) => cityKeys.some(startsWithKeyWords)),
       ...options.filter(({ countryKeys }) => countryKeys.includes(key)),
       ...options.filter(({ cityKeys }) => cityKeys.some(startsWithKey)),
       ...options.filter(({ countryKeys }) => countryKeys.some(startsWithKey)),

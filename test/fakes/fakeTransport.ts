@@ -46,6 +46,7 @@ export function createFakeTransport(
     documentReadCount: 0,
     restartCount: 0,
     shouldRefuseWrite: (_envelope: Envelope) => false,
+    isCountUnavailable: false,
     /** While true, every page of a query but the first rejects. */
     isNextPageUnavailable: false,
     /** Delivers an earlier records snapshot again. `index` wraps around. */
@@ -113,6 +114,9 @@ export function createFakeTransport(
     },
 
     async countRecords(pairId, query) {
+      if (controls.isCountUnavailable) {
+        throw new ServerError('unavailable', 'isCountUnavailable is true');
+      }
       controls.documentReadCount += 1;
       return runQuery(pairId, query).length;
     },

@@ -153,6 +153,19 @@ describe('a backlog of several pages', () => {
     expect(joiner.backend.transport.documentReadCount).toBeLessThan(DOCUMENT_COUNT + 10);
   });
 
+  it('starts after a count has failed', async () => {
+    jest.useFakeTimers();
+    const { joiner, joinPair } = await setUpBacklog();
+    joiner.backend.transport.isCountUnavailable = true;
+    await joinPair();
+    await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+    joiner.backend.transport.isCountUnavailable = false;
+    await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+    expect(countMoments(joiner)).toBe(MOMENT_COUNT);
+  });
+
   it('continues after a page read has failed', async () => {
     jest.useFakeTimers();
     const { joiner, joinPair } = await setUpBacklog();

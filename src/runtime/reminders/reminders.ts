@@ -37,7 +37,7 @@ export function createReminders(core: RuntimeCore): Reminders {
   const { notifications, clock, lifecycle, logger } = core.services;
   const permission = createStore<NotificationPermission | null>(() => null);
   const runSerially = createSerialQueue();
-  const restoreAlarmsOnce = memoizeAsync(() =>
+  const rescheduleUpcomingOnce = memoizeAsync(() =>
     rescheduleUpcomingNotifications(notifications, clock.getNowMs()),
   );
 
@@ -59,7 +59,7 @@ export function createReminders(core: RuntimeCore): Reminders {
     permission.setState(await notifications.getPermission());
     const isActive =
       permission.getState() === 'granted' && store.settings.getState().areRemindersEnabled;
-    if (isActive) await restoreAlarmsOnce();
+    if (isActive) await rescheduleUpcomingOnce();
     await reconcileNotifications(notifications, isActive ? await listExpectedNotifications() : []);
   }
 

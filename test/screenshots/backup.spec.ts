@@ -1,4 +1,5 @@
 import { chooseImportFile, exportStory } from '../e2e/support/backupSteps';
+import { readInvitationCode } from '../e2e/support/pairingScreens';
 import { EXPORT_PATH } from '../exportFiles';
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
@@ -34,4 +35,15 @@ test('import, then export', async ({ openDevice }) => {
   await exportStory(page);
   await expect(page.getByText('so they aren’t in the export')).toBeVisible();
   await captureScreen(device, 'export-incomplete');
+});
+
+test('import while an invitation is open', async ({ openDevice }) => {
+  const device = await openDevice({ data: 'couple', path: '/invite', startTime: undefined });
+  await readInvitationCode(device);
+  await device.navigateTo('/import');
+
+  await chooseImportFile(device.page, EXPORT_PATH);
+
+  await device.page.getByText('cancels the code you sent').scrollIntoViewIfNeeded();
+  await captureScreen(device, 'import-cancels-invitation');
 });

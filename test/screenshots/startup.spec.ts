@@ -1,6 +1,23 @@
 import { captureScreen } from './support/captureScreen';
 import { expect, test } from './support/fixtures';
 
+test('the launch counter', async ({ openDevice }) => {
+  const device = await openDevice({ data: 'couple' });
+  // The router mounts on the frame that start-up requests first, so this suppresses that frame.
+  await device.page.addInitScript(() => {
+    const requestFrame = window.requestAnimationFrame.bind(window);
+    window.requestAnimationFrame = () => {
+      window.requestAnimationFrame = requestFrame;
+      return 0;
+    };
+  });
+
+  await device.page.reload();
+
+  await expect(device.page.getByTestId('launch-counter')).toBeVisible();
+  await captureScreen(device, 'launch-counter');
+});
+
 test('an unknown link', async ({ openDevice }) => {
   const device = await openDevice({ data: 'couple', path: '/unknown' });
 

@@ -12,10 +12,10 @@ import { DisplayOverridesContext } from '../../context/DisplayOverridesContext';
 import { TypographyContext } from '../../context/TypographyContext';
 import { useSetting } from '../../hooks/useAppStore';
 import { useIsPremium } from '../../hooks/usePremium';
+import type { FontSet } from '../../theme/fonts';
 import { getActiveTheme } from '../../theme/themes';
 import { MAX_TEXT_SCALE } from '../../theme/typography';
 import { InsetsOverride } from './InsetsOverride';
-import { useLoadedFonts } from './useLoadedFonts';
 
 /** Without initial metrics, `SafeAreaProvider` renders nothing until its first layout. */
 const EMPTY_METRICS: Metrics = {
@@ -24,9 +24,8 @@ const EMPTY_METRICS: Metrics = {
 };
 
 /** Provides the theme, fonts, text scale and insets. */
-export function AppearanceProvider({ children }: PropsWithChildren) {
+export function AppearanceProvider({ fonts, children }: PropsWithChildren<{ fonts: FontSet }>) {
   const theme = getActiveTheme(useSetting('themeId'), useIsPremium());
-  const fonts = useLoadedFonts();
   const { fontScale } = useWindowDimensions();
   const { textScale = fontScale } = useContext(DisplayOverridesContext);
   const typography = useMemo(

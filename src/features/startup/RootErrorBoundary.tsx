@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren } from 'react';
 import type { Logger } from '../../services/Logger';
 import { CrashScreen } from './CrashScreen';
-import { InteractionProviders } from './InteractionProviders';
+import { ScreenProviders } from './ScreenProviders';
 
 export class RootErrorBoundary extends Component<PropsWithChildren<{ logger: Logger }>> {
   override state = { hasError: false };
@@ -17,9 +17,9 @@ export class RootErrorBoundary extends Component<PropsWithChildren<{ logger: Log
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <InteractionProviders>
+      <ScreenProviders>
         <CrashScreen />
-      </InteractionProviders>
+      </ScreenProviders>
     );
   }
 }

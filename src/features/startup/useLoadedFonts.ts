@@ -6,11 +6,9 @@ import { Fraunces_600SemiBold_Italic } from '@expo-google-fonts/fraunces/600Semi
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
-import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { loadAsync, type FontSource } from 'expo-font';
-import type { Language } from '../../domain/languages';
-import { useLanguage } from '../../hooks/useLocale';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useCallback, useEffect, useState } from 'react';
+import type { AppRuntime } from '../../runtime/appRuntime';
 import type { Logger } from '../../services/Logger';
 import { getFontSet, SYSTEM_FONTS, type FontName, type FontSet } from '../../theme/fonts';
 
@@ -38,23 +36,20 @@ async function loadFonts(fonts: FontSet, logger: Logger): Promise<FontSet> {
   }
 }
 
-/** Loads the fonts of `language` and no others. */
-export function getFontsQuery(language: Language, logger: Logger) {
-  const fonts = getFontSet(language);
-  return queryOptions({
-    queryKey: ['fonts', fonts],
-    queryFn: () => loadFonts(fonts, logger),
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
-}
+/**
+ * `updateFonts` loads the fonts of the current language and no others. After a change of language,
+ * `fonts` keeps its value until the new ones are loaded.
+ */
+export function useLoadedFonts({ locale, services }: AppRuntime) {
+  const [fonts, setFonts] = useState(SYSTEM_FONTS);
 
-/** After a change of language, returns the previous fonts until the new ones are loaded. */
-export function useLoadedFonts(): FontSet {
-  const { logger } = useRuntime().services;
-  const { data = SYSTEM_FONTS } = useQuery({
-    ...getFontsQuery(useLanguage(), logger),
-    placeholderData: keepPreviousData,
-  });
-  return data;
+  const updateFonts = useCallback(async () => {
+    const { language } = locale.getState();
+    const loadedFonts = await loadFonts(getFontSet(language), services.logger);
+    if (locale.getState().language === language) setFonts(loadedFonts);
+  }, [locale, services]);
+
+  useEffect(() => locale.subscribe(() => void updateFonts()), [locale, updateFonts]);
+
+  return { fonts, updateFonts };
 }

@@ -1,18 +1,10 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import type { AppRuntime } from '../../runtime/appRuntime';
 import { selectIsOnboarded } from '../../store/selectors';
-import { getFontsQuery } from './useLoadedFonts';
 
 /** `counterOnly` lasts one frame, which renders the launch counter and no screen. */
 type StartupState =
   { status: 'loading' | 'counterOnly' | 'ready' } | { status: 'failed'; error: unknown };
-
-async function prefetchFonts({ services, store, locale }: AppRuntime, queryClient: QueryClient) {
-  // The settings hold the language, which selects the fonts.
-  await store.settings.loadValue();
-  await queryClient.prefetchQuery(getFontsQuery(locale.getState().language, services.logger));
-}
 
 /** Returns a function that cancels the call. */
 function runOnNextFrame(callback: () => void): () => void {
@@ -21,7 +13,7 @@ function runOnNextFrame(callback: () => void): () => void {
 }
 
 /** Orders start-up so that no step delays an earlier one: the counter, the screens, the runtime. */
-export function useStartup(runtime: AppRuntime, queryClient: QueryClient) {
+export function useStartup(runtime: AppRuntime, loadFonts: () => Promise<void>) {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
 
   const reportFailure = useCallback(
@@ -33,11 +25,13 @@ export function useStartup(runtime: AppRuntime, queryClient: QueryClient) {
   );
 
   const loadFirstFrame = useCallback(() => {
-    Promise.all([runtime.store.openStore(), prefetchFonts(runtime, queryClient)]).then(
+    // The settings hold the language, which selects the fonts.
+    const fontLoad = runtime.store.settings.loadValue().finally(loadFonts);
+    Promise.all([runtime.store.openStore(), fontLoad]).then(
       () => setState({ status: selectIsOnboarded(runtime.store) ? 'counterOnly' : 'ready' }),
       reportFailure,
     );
-  }, [runtime, queryClient, reportFailure]);
+  }, [runtime, loadFonts, reportFailure]);
 
   useEffect(loadFirstFrame, [loadFirstFrame]);
 

@@ -132,6 +132,22 @@ test('first sync', async ({ openDevice }) => {
   await captureScreen(ren, 'first-sync-offline');
 });
 
+test('first sync of a long story', async ({ openDevice }) => {
+  const mia = await openDevice({ ...REAL_TIME, data: 'couple', recordCount: 120, path: '/invite' });
+  const ren = await openDevice({ ...REAL_TIME, path: '/pair' });
+  const code = await readInvitationCode(mia);
+  await mia.page.waitForFunction(
+    () => window.twoglow.runtime.store.records.countPendingRows() === 0,
+  );
+  // The request for the first page stays pending.
+  await ren.page.route(/:runQuery/, () => undefined);
+
+  await submitCode(ren, code);
+
+  await expect(ren.page.getByText(/^0 of \d+/)).toBeVisible();
+  await captureScreen(ren, 'first-sync-progress');
+});
+
 test('a restored device without its keychain', async ({ openPair }) => {
   const [mia] = await openPair({ path: '/story' }, { path: '/story' });
   await mia.page.evaluate(() => {
